@@ -1,0 +1,48 @@
+import {
+  sessionSchema,
+  userSchema,
+  type Language,
+  type ProfileRequest,
+  type Session,
+  type User,
+} from "../schemas/account";
+import { emptyResponseSchema, type JsonApi } from "./api";
+
+export const requestSignInCode = (
+  api: JsonApi,
+  body: { email: string; language: Language },
+): Promise<void> =>
+  api.request({
+    method: "POST",
+    path: "/auth/code",
+    body,
+    schema: emptyResponseSchema,
+  });
+
+export const verifySignInCode = (
+  api: JsonApi,
+  body: { email: string; code: string; language: Language },
+): Promise<Session> =>
+  api.request({
+    method: "POST",
+    path: "/auth/verify",
+    body,
+    schema: sessionSchema,
+  });
+
+export const signInWithPassword = (
+  api: JsonApi,
+  body: { email: string; password: string },
+): Promise<Session> =>
+  api.request({
+    method: "POST",
+    path: "/auth/login",
+    body,
+    schema: sessionSchema,
+  });
+
+export const updateProfile = (
+  api: JsonApi,
+  body: ProfileRequest,
+): Promise<User> =>
+  api.request({ method: "PATCH", path: "/me", body, schema: userSchema });

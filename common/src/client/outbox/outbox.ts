@@ -1,0 +1,106 @@
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { throwStorageError } from "../errors";
+import { readValuesByPrefix, type KeyValueStore } from "../keyValueStore";
+import {
+  getUnconfirmedOperations,
+  isSaveEntry,
+  outboxEntrySchema,
+  type NewEntry,
+  type OutboxEntry,
+} from "./entries";
+
+const SEQUENCE_DIGITS = 12;
+
+export interface OutboxState {
+  /** In the order in which they were queued. */
+  entries: readonly OutboxEntry[];
+  /** By photo id, from 0 to 1, for the uploads in flight. */
+  uploadProgress: ReadonlyMap<string, number>;
+}
+
+/** Returns the changed entry, the same entry to keep it, or `null` to delete it. */
+type EntryUpdater = (entry: OutboxEntry) => OutboxEntry | null;
+
+export interface Outbox {
+  store: StoreApi<OutboxState>;
+  getEntries: () => readonly OutboxEntry[];
+  load: () => Promise<void>;
+  /** Stores the entry in one write; rejects, and queues nothing, when that fails. */
+  addEntry: (
+    entry: NewEntry & Pick<OutboxEntry, "projectName" | "queuedAt">,
+  ) => Promise<void>;
+  /** Also deletes a save that has nothing left to send. */
+  updateEntries: (updateEntry: EntryUpdater) => Promise<void>;
+}
+
+const isComplete = (entry: OutboxEntry): boolean =>
+  isSaveEntry(entry) &&
+  entry.photoFiles.length === 0 &&
+  getUnconfirmedOperations(entry).length === 0;
+
+/** One account's queue. Memory changes only after the storage write succeeded. */
+export const createOutbox = (
+  storage: KeyValueStore,
+  userId: string,
+): Outbox => {
+  const keyPrefix = `outbox/${userId}/`;
+  const store = createStore<OutboxState>(() => ({
+    entries: [],
+    uploadProgress: new Map(),
+  }));
+  const writeLock = new Mutex();
+  let lastSequence = 0;
+
+  const getEntries = (): readonly OutboxEntry[] => store.getState().entries;
+  const getKey = ({ sequence }: OutboxEntry): string =>
+    keyPrefix + String(sequence).padStart(SEQUENCE_DIGITS, "0");
+  const writeEntry = (entry: OutboxEntry): Promise<void> =>
+    storage
+      .setItem(getKey(entry), JSON.stringify(entry))
+      .catch(throwStorageError);
+
+  return {
+    store,
+    getEntries,
+    load: async () => {
+      const values = await readValuesByPrefix(storage, keyPrefix);
+      const entries = values.map((value) =>
+        outboxEntrySchema.parse(JSON.parse(value)),
+      );
+      lastSequence = entries.at(-1)?.sequence ?? 0;
+      store.setState({ entries });
+    },
+    addEntry: (newEntry) =>
+      writeLock.runExclusive(async () => {
+        lastSequence += 1;
+        const entry = outboxEntrySchema.parse({
+          ...newEntry,
+          sequence: lastSequence,
+          failure: null,
+        });
+        await writeEntry(entry);
+        store.setState({ entries: [...getEntries(), entry] });
+      }),
+    updateEntries: (updateEntry) =>
+      writeLock.runExclusive(async () => {
+        const entries: OutboxEntry[] = [];
+        const changedEntries: OutboxEntry[] = [];
+        const deletedKeys: string[] = [];
+        for (const entry of getEntries()) {
+          const updatedEntry = updateEntry(entry);
+          if (updatedEntry === entry) {
+            entries.push(entry);
+          } else if (!updatedEntry || isComplete(updatedEntry)) {
+            deletedKeys.push(getKey(entry));
+          } else {
+            entries.push(updatedEntry);
+            changedEntries.push(updatedEntry);
+          }
+        }
+        await Promise.all(changedEntries.map(writeEntry));
+        if (deletedKeys.length > 0) await storage.multiRemove(deletedKeys);
+        store.setState({ entries });
+      }),
+  };
+};

@@ -1,0 +1,93 @@
+import { forwardResponseSchema } from "../../schemas/forward";
+import { reportSchema } from "../../schemas/reports";
+import { RefusalError, toErrorBody } from "../errors";
+import { getUnblockedEntries } from "./dependencies";
+import {
+  getEntryNoteIds,
+  getUnconfirmedOperations,
+  isSaveEntry,
+  type OutboxEntry,
+  type RequestEntry,
+} from "./entries";
+import type { SenderContext } from "./senderContext";
+import { sendMessage } from "./sendMessage";
+import { getNoteSaves } from "./syncState";
+
+/** A request follows its notes' earlier operations; a forward, their photos too. */
+const listReadyRequests = (entries: readonly OutboxEntry[]): RequestEntry[] => {
+  const unblockedEntries = new Set(getUnblockedEntries(entries));
+  return [...unblockedEntries]
+    .filter((entry) => !isSaveEntry(entry))
+    .filter((request) => {
+      const needsPhotos =
+        request.kind === "forward" && !request.request.skipsPendingPhotos;
+      return !getEntryNoteIds(request)
+        .flatMap((noteId) => getNoteSaves(entries, noteId))
+        .filter((save) => save.sequence < request.sequence)
+        .some(
+          (save) =>
+            (unblockedEntries.has(save) &&
+              getUnconfirmedOperations(save).length > 0) ||
+            (needsPhotos && save.photoFiles.length > 0),
+        );
+    });
+};
+
+const sendRequest = async (
+  { api, replicaClient }: SenderContext,
+  entry: RequestEntry,
+): Promise<void> => {
+  switch (entry.kind) {
+    case "forward": {
+      const records = await api.request({
+        method: "POST",
+        path: `/notes/${entry.noteId}/forward`,
+        body: entry.request,
+        schema: forwardResponseSchema,
+      });
+      await replicaClient.storeRecords(entry.projectId, records);
+      return;
+    }
+    case "report":
+      await api.request({
+        method: "POST",
+        path: `/projects/${entry.projectId}/reports`,
+        body: entry.request,
+        schema: reportSchema,
+      });
+      return;
+    case "message":
+      await sendMessage(replicaClient.socket, entry.request);
+  }
+};
+
+/** Sends the queued requests of one kind, in order, until none is ready. */
+export const sendRequests = async (
+  context: SenderContext,
+  kind: RequestEntry["kind"],
+): Promise<void> => {
+  const { outbox, replicaClient } = context;
+  const findNextRequest = (): RequestEntry | undefined =>
+    kind === "message" && !replicaClient.socket.isOpen()
+      ? undefined
+      : listReadyRequests(outbox.getEntries()).find(
+          (entry) => entry.kind === kind,
+        );
+
+  for (let request = findNextRequest(); request; request = findNextRequest()) {
+    const { sequence } = request;
+    try {
+      await sendRequest(context, request);
+      await outbox.updateEntries((entry) =>
+        entry.sequence === sequence ? null : entry,
+      );
+    } catch (error) {
+      if (!(error instanceof RefusalError)) throw error;
+      await outbox.updateEntries((entry) =>
+        entry.sequence === sequence
+          ? { ...entry, failure: toErrorBody(error) }
+          : entry,
+      );
+    }
+  }
+};

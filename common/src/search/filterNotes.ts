@@ -1,0 +1,158 @@
+import { tz } from "@date-fns/tz";
+import { addDays } from "date-fns/addDays";
+import { parseISO } from "date-fns/parseISO";
+import { getDateInZone } from "../format/dates";
+import type { RecordReader } from "../records/recordIndex";
+import { isOpen, isOverdue, isSeriousOrUrgent } from "../rules/noteState";
+import { canEditNote, type Actor } from "../rules/permissions";
+import { getSubtreeIds } from "../rules/stageTree";
+import type { NoteFilter, NoteShortcut } from "../schemas/noteFilter";
+import type { Note } from "../schemas/records/notes";
+import { normalizeText } from "./normalizeText";
+
+export interface FilterContext {
+  records: RecordReader;
+  actor: Actor;
+  timeZone: string;
+  now: Date;
+}
+
+type Predicate = (note: Note) => boolean;
+
+const searchTextCache = new WeakMap<Note, string>();
+
+const getSearchText = (note: Note): string => {
+  let text = searchTextCache.get(note);
+  if (text === undefined) {
+    text = normalizeText(`${note.title}\n${note.location ?? ""}\n${note.body}`);
+    searchTextCache.set(note, text);
+  }
+  return text;
+};
+
+const createQueryPredicate = (query: string): Predicate => {
+  const noteNumber = Number(/^#?\s*(\d+)$/.exec(query)?.[1]);
+  const terms = normalizeText(query).split(/\s+/);
+  return (note) => {
+    const text = getSearchText(note);
+    return (
+      note.noteNumber === noteNumber ||
+      terms.every((term) => text.includes(term))
+    );
+  };
+};
+
+const createShortcutPredicate = (
+  shortcut: NoteShortcut,
+  { records, actor, timeZone, now }: FilterContext,
+): Predicate => {
+  switch (shortcut) {
+    case "assignedToMe":
+      return (note) => isOpen(note) && note.assigneeId === actor.userId;
+    case "overdue": {
+      const today = getDateInZone(now, timeZone);
+      return (note) => isOverdue(note, today);
+    }
+    case "awaitingMyCheck":
+      return (note) => note.status === "resolved" && canEditNote(actor, note);
+    case "seriousNotForwarded":
+      return (note) =>
+        isOpen(note) &&
+        isSeriousOrUrgent(note) &&
+        records
+          .getByNote("dispatches", note.id)
+          .every(({ state }) => state === "failed");
+  }
+};
+
+/** Returns the UTC timestamp of midnight, `dayOffset` days after `date`. */
+const getDayStart = (
+  date: string,
+  dayOffset: number,
+  timeZone: string,
+): string => {
+  const midnight = addDays(parseISO(date, { in: tz(timeZone) }), dayOffset);
+  return new Date(midnight.setHours(0)).toISOString();
+};
+
+const createPredicates = (
+  filter: NoteFilter,
+  context: FilterContext,
+): Predicate[] => {
+  const { records, timeZone } = context;
+  const {
+    stageIds,
+    severities,
+    statuses,
+    assigneeIds,
+    libraryItemId,
+    isVoided = false,
+  } = filter;
+  const query = filter.query?.trim();
+  const predicates: Predicate[] = [(note) => note.isVoided === isVoided];
+
+  if (filter.noteIds) {
+    const noteIds = new Set(filter.noteIds);
+    predicates.push((note) => noteIds.has(note.id));
+  }
+  if (severities?.length)
+    predicates.push((note) => severities.includes(note.severity));
+  if (statuses?.length)
+    predicates.push((note) => statuses.includes(note.status));
+  if (assigneeIds?.length)
+    predicates.push((note) => assigneeIds.includes(note.assigneeId));
+  if (stageIds?.length) {
+    const subtreeIds = getSubtreeIds(
+      records.getAll("stages"),
+      stageIds.filter((id) => id !== null),
+    );
+    predicates.push(({ stageId }) =>
+      stageId === null ? stageIds.includes(null) : subtreeIds.has(stageId),
+    );
+  }
+  if (filter.fromDate) {
+    const start = getDayStart(filter.fromDate, 0, timeZone);
+    predicates.push((note) => note.createdAt >= start);
+  }
+  if (filter.toDate) {
+    const end = getDayStart(filter.toDate, 1, timeZone);
+    predicates.push((note) => note.createdAt < end);
+  }
+  if (libraryItemId) {
+    predicates.push((note) =>
+      records
+        .getByNote("noteLinks", note.id)
+        .some((link) => link.libraryItemId === libraryItemId),
+    );
+  }
+  if (filter.shortcut)
+    predicates.push(createShortcutPredicate(filter.shortcut, context));
+  if (query) predicates.push(createQueryPredicate(query));
+  return predicates;
+};
+
+const compareNewestFirst = (a: Note, b: Note): number => {
+  if (a.createdAt === b.createdAt) return a.id < b.id ? 1 : -1;
+  return a.createdAt < b.createdAt ? 1 : -1;
+};
+
+const sortedNotesCache = new WeakMap<readonly Note[], Note[]>();
+
+/** Returns `notes` newest first, sorting each array once. */
+export const getSortedNotes = (notes: readonly Note[]): Note[] => {
+  const sortedNotes =
+    sortedNotesCache.get(notes) ?? [...notes].sort(compareNewestFirst);
+  sortedNotesCache.set(notes, sortedNotes);
+  return sortedNotes;
+};
+
+/** Returns the notes that meet `filter`, newest first. */
+export const filterNotes = (
+  filter: NoteFilter,
+  context: FilterContext,
+): Note[] => {
+  const predicates = createPredicates(filter, context);
+  return getSortedNotes(context.records.getAll("notes")).filter((note) =>
+    predicates.every((predicate) => predicate(note)),
+  );
+};

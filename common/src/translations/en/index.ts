@@ -1,0 +1,23 @@
+import { auth, authErrors } from "./auth";
+import { common, commonErrors, validation } from "./common";
+import { emails } from "./emails";
+import { history } from "./history";
+import { notes } from "./notes";
+import { projects, projectsErrors } from "./projects";
+import { sync } from "./sync";
+
+export const english = {
+  auth,
+  common,
+  validation,
+  emails,
+  history,
+  notes,
+  projects,
+  sync,
+  errors: {
+    ...authErrors,
+    ...commonErrors,
+    ...projectsErrors,
+  },
+};

@@ -1,0 +1,128 @@
+import type * as english from "../en/common";
+
+export const common: typeof english.common = {
+  appName: "Chalkline",
+  add: "Añadir",
+  back: "Atrás",
+  cancel: "Cancelar",
+  clear: "Borrar",
+  clearField: "Borrar {{label}}",
+  close: "Cerrar",
+  delete: "Eliminar",
+  discard: "Descartar",
+  done: "Listo",
+  edit: "Editar",
+  loading: "Cargando",
+  moreActions: "Más acciones",
+  openSettings: "Abrir Ajustes",
+  remove: "Quitar",
+  restore: "Restaurar",
+  retry: "Reintentar",
+  save: "Guardar",
+  search: "Buscar",
+  share: "Compartir",
+  noResults: "Nada coincide con tu búsqueda",
+  formerMember: "Antiguo miembro",
+  noStage: "Sin etapa",
+  unassigned: "Sin asignar",
+  unsavedChanges: {
+    title: "¿Descartar los cambios?",
+    message: "Lo que has escrito no se ha guardado.",
+    keepEditing: "Seguir editando",
+  },
+  noProject: {
+    title: "No hay ningún proyecto abierto",
+    message: "Elige un proyecto para ver sus notas, su plan y su biblioteca.",
+    action: "Ir a Proyectos",
+  },
+  projectNotDownloaded: {
+    title: "Este proyecto aún no está en tu teléfono",
+    message:
+      "Conéctate una vez para descargarlo. Después funcionará sin conexión.",
+  },
+  tabs: {
+    projects: "Proyectos",
+    notes: "Notas",
+    schedule: "Plan",
+    library: "Biblioteca",
+    profile: "Perfil",
+  },
+  roles: {
+    manager: "Gestor",
+    inspector: "Inspector",
+    responsible: "Responsable",
+  },
+  severities: {
+    low: "Leve",
+    medium: "Media",
+    serious: "Grave",
+    urgent: "Urgente",
+  },
+  statuses: {
+    draft: "Borrador",
+    open: "Abierta",
+    in_progress: "En curso",
+    resolved: "Resuelta",
+    closed: "Cerrada",
+  },
+  syncStates: {
+    local: "En este teléfono",
+    pending: "Pendiente",
+    synced: "Sincronizada",
+    failed: "Con error",
+  },
+  shortcuts: {
+    assignedToMe: "Asignadas a mí",
+    overdue: "Vencidas",
+    awaitingMyCheck: "Por revisar",
+    seriousNotForwarded: "Graves sin reenviar",
+  },
+  fields: {
+    title: "Título",
+    body: "Descripción",
+    severity: "Gravedad",
+    status: "Estado",
+    stage: "Etapa",
+    assignee: "Asignada a",
+    author: "Autor",
+    dueDate: "Fecha límite",
+    location: "Ubicación",
+  },
+};
+
+export const validation: typeof english.validation = {
+  required: "Rellena este campo",
+  tooShort: "Usa al menos {{limit, number}} caracteres",
+  tooLong: "Usa como máximo {{limit, number}} caracteres",
+  email: "Escribe una dirección como nombre@empresa.com",
+  invalid: "Revisa este valor",
+};
+
+export const commonErrors: typeof english.commonErrors = {
+  unexpected: "Algo ha fallado. Inténtalo de nuevo.",
+  unreachable:
+    "No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.",
+  timeout: "El servidor ha tardado demasiado en responder. Inténtalo de nuevo.",
+  server_error: "El servidor no está disponible ahora. Inténtalo de nuevo.",
+  rate_limited: "Demasiados intentos. Espera 15 minutos e inténtalo de nuevo.",
+  unauthorized: "Se ha cerrado tu sesión. Iníciala de nuevo para continuar.",
+  storage_failed:
+    "No se ha podido guardar en este teléfono. Puede que esté lleno: libera espacio e inténtalo de nuevo.",
+  invalid_request: "El servidor no ha podido aceptar estos datos.",
+  too_large: "Es demasiado grande para enviarlo.",
+  forbidden: "Tu rol en este proyecto no lo permite.",
+  not_a_member: "Ya no eres miembro de este proyecto.",
+  not_found: "Esto ya no está en el proyecto.",
+  id_in_use: "Entra en conflicto con algo que ya está en el servidor.",
+  invalid_reference: "Hace referencia a algo que no está en el proyecto.",
+  note_voided: "La nota ha sido anulada.",
+  status_changed: "Alguien ha cambiado el estado de la nota mientras tanto.",
+  transition_forbidden: "Ya no puedes hacer este cambio de estado.",
+  too_many_photos: "Una nota admite hasta 10 fotos",
+  photo_missing: "El archivo de una foto ya no está en este teléfono.",
+  photo_conversion_failed:
+    "No se ha podido añadir la foto. Puede que el archivo esté dañado o que el teléfono esté lleno.",
+  invalid_image: "No se ha podido leer la imagen. Usa un archivo JPEG o PNG.",
+  invalid_pdf: "Ese archivo no es un PDF.",
+  empty_file: "Ese archivo está vacío.",
+};
