@@ -1,0 +1,101 @@
+CREATE TABLE "rate_limit_attempts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"key_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text,
+	"password_hash" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	"alert_lead_days" integer DEFAULT 2 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"project_id" uuid,
+	"kind" text NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"mime_type" text NOT NULL,
+	"file_name" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_operations" (
+	"id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "applied_operations_id_project_id_pk" PRIMARY KEY("id","project_id")
+);
+--> statement-breakpoint
+CREATE TABLE "note_counters" (
+	"project_id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"last_note_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "note_versions" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"note_id" uuid NOT NULL,
+	"data" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"last_version" bigint DEFAULT 0 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"id" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"note_id" uuid,
+	"version" bigint NOT NULL,
+	"data" jsonb NOT NULL,
+	CONSTRAINT "records_id_collection_pk" PRIMARY KEY("id","collection")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_counters" ADD CONSTRAINT "note_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_versions" ADD CONSTRAINT "note_versions_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "organizations" ADD CONSTRAINT "organizations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "rate_limit_attempts_key_hash_expires_at_index" ON "rate_limit_attempts" USING btree ("key_hash","expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "note_versions_note_id_index" ON "note_versions" USING btree ("note_id");--> statement-breakpoint
+CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_id","version");--> statement-breakpoint
+CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint
+CREATE INDEX "records_note_id_index" ON "records" USING btree ("note_id") WHERE note_id is not null;--> statement-breakpoint
+CREATE INDEX "records_membership_user_index" ON "records" USING btree ((data->>'userId')) WHERE collection = 'memberships';--> statement-breakpoint
+CREATE INDEX "records_open_note_index" ON "records" USING btree ("scope_id") WHERE collection = 'notes' and data->>'status' in ('open', 'in_progress') and data->>'isVoided' = 'false';

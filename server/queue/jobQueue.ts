@@ -1,0 +1,80 @@
+import { sql } from "drizzle-orm";
+import { fromDrizzle, PgBoss, type Queue, type SendOptions } from "pg-boss";
+import type { Logger } from "pino";
+import type { z } from "zod";
+import type { ServerContext } from "../context";
+import type { Database } from "../database/connection";
+
+const DEFAULT_QUEUE_OPTIONS = {
+  notify: true,
+  retryLimit: 20,
+  retryDelay: 2,
+  retryBackoff: true,
+  retryDelayMax: 3_600,
+};
+
+/** A kind of job. Its data outlives it in the database, so pass ids only. */
+export interface JobType<Data extends object> {
+  name: string;
+  schema: z.ZodType<Data>;
+  queueOptions?: Omit<Queue, "name">;
+  /** Per server process. */
+  concurrency?: number;
+  /** A cron expression, for a job that recurs. */
+  schedule?: string;
+}
+
+export const startJobQueue = async (
+  connectionString: string,
+  logger: Logger,
+): Promise<PgBoss> => {
+  const jobs = new PgBoss({ connectionString, useListenNotify: true, max: 5 });
+  jobs.on("error", (error) => {
+    logger.error({ error }, "Job queue failed");
+  });
+  return jobs.start();
+};
+
+/** A job whose handler throws is retried with backoff. */
+export const startJobWorker = async <Data extends object>(
+  { jobs, logger }: ServerContext,
+  { name, schema, queueOptions, concurrency = 1, schedule }: JobType<Data>,
+  handleJob: (data: Data, attempt: { isLast: boolean }) => Promise<void>,
+): Promise<void> => {
+  await jobs.createQueue(name, { ...DEFAULT_QUEUE_OPTIONS, ...queueOptions });
+  if (schedule) await jobs.schedule(name, schedule, {});
+  const workOptions = {
+    localConcurrency: concurrency,
+    burstWhenBatchFull: true,
+    notifyPollingIntervalSeconds: 2,
+    includeMetadata: true,
+  } as const;
+  await jobs.work(name, workOptions, async (batch) => {
+    for (const job of batch) {
+      try {
+        await handleJob(schema.parse(job.data), {
+          isLast: job.retryCount >= job.retryLimit,
+        });
+      } catch (error) {
+        logger.warn({ error, job: name }, "Job failed");
+        // pg-boss stores the thrown error, and the original may hold an address.
+        // eslint-disable-next-line preserve-caught-error
+        throw new Error(`job ${name} failed; see the server log`);
+      }
+    }
+  });
+};
+
+/** Enqueues through `transaction`, so the job exists only if that commits. */
+export const enqueueJob = async <Data extends object>(
+  { jobs }: ServerContext,
+  transaction: Database,
+  { name }: JobType<Data>,
+  data: Data,
+  options: SendOptions = {},
+): Promise<void> => {
+  await jobs.send(name, data, {
+    ...options,
+    db: fromDrizzle(transaction, sql),
+  });
+};

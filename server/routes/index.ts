@@ -1,0 +1,33 @@
+import { MAX_SYNC_BODY_BYTES } from "@chalkline/common/schemas/limits";
+import express, { Router } from "express";
+import type { ServerContext } from "../context";
+import { createAuthRouter } from "./auth";
+import { createAuthMiddleware } from "./auth/middleware";
+import { createMeRouter } from "./me";
+import { createMediaRouter } from "./media";
+import { createMembersRouter } from "./members";
+import { createProjectsRouter } from "./projects";
+import { createStagesRouter } from "./stages";
+import { createSyncRouter } from "./sync";
+
+const SIGNED_IN_ROUTER_FACTORIES = [
+  createSyncRouter,
+  createMediaRouter,
+  createMeRouter,
+  createProjectsRouter,
+  createMembersRouter,
+  createStagesRouter,
+];
+
+export const createApiRouter = (context: ServerContext): Router =>
+  Router()
+    .use((_request, response, next) => {
+      response.set("Cache-Control", "no-store");
+      next();
+    })
+    .use(createAuthRouter(context))
+    .use(createAuthMiddleware(context))
+    .use(express.json({ limit: MAX_SYNC_BODY_BYTES }))
+    .use(
+      SIGNED_IN_ROUTER_FACTORIES.map((createRouter) => createRouter(context)),
+    );

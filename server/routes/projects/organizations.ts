@@ -1,0 +1,77 @@
+import assert from "node:assert";
+import { canManageProject } from "@chalkline/common/rules/permissions";
+import type { CreateProjectRequest } from "@chalkline/common/schemas/projects";
+import { eq, getTableColumns } from "drizzle-orm";
+import type { Database } from "../../database/connection";
+import { listUserMemberships } from "../../database/readRecords";
+import { users, type UserRow } from "../../database/schema/accounts";
+import { organizations } from "../../database/schema/records";
+import { HttpError } from "../errors";
+
+export const getOrganizationOwner = async (
+  database: Database,
+  organizationId: string,
+): Promise<UserRow> => {
+  const [owner] = await database
+    .select(getTableColumns(users))
+    .from(organizations)
+    .innerJoin(users, eq(users.id, organizations.ownerId))
+    .where(eq(organizations.id, organizationId));
+  assert(owner);
+  return owner;
+};
+
+const findOrCreateOwnOrganization = (
+  database: Database,
+  ownerId: string,
+  name: string,
+): Promise<string> =>
+  database.transaction(async (transaction) => {
+    // The lock keeps two parallel first projects in one organization.
+    await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, ownerId))
+      .for("no key update");
+    const [existing] = await transaction
+      .select()
+      .from(organizations)
+      .where(eq(organizations.ownerId, ownerId))
+      .orderBy(organizations.id);
+    if (existing) return existing.id;
+    const [created] = await transaction
+      .insert(organizations)
+      .values({ ownerId, name })
+      .returning();
+    assert(created);
+    return created.id;
+  });
+
+/** Returns the id of the organization in which `user` creates a project. */
+export const resolveOrganizationId = async (
+  database: Database,
+  user: UserRow,
+  { organizationId, organizationName, name }: CreateProjectRequest,
+): Promise<string> => {
+  if (!organizationId)
+    return findOrCreateOwnOrganization(
+      database,
+      user.id,
+      organizationName ?? name,
+    );
+
+  const rows = await listUserMemberships(database, user.id);
+  const isManager = rows.some(
+    (row) =>
+      row.organizationId === organizationId &&
+      row.membership.status === "active" &&
+      canManageProject(row.membership),
+  );
+  if (!isManager)
+    throw new HttpError(
+      403,
+      "forbidden",
+      `The user manages no project of organization ${organizationId}`,
+    );
+  return organizationId;
+};

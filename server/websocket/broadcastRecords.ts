@@ -1,0 +1,64 @@
+import { MAX_SOCKET_RECORDS } from "@chalkline/common/schemas/limits";
+import { groupRecords } from "@chalkline/common/schemas/records/collections";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
+import type { z } from "zod";
+import type { ServerContext } from "../context";
+import { isAnyId, selectRecordRows } from "../database/readRecords";
+import { IS_MEMBERSHIP, records } from "../database/schema/records";
+import type { RECORDS_TOPIC } from "../database/writeRecords";
+
+/**
+ * Sends `note:updated` for a commit to the active members of each project that
+ * it concerns. Members are read per event, so a removal takes effect at once.
+ */
+export const broadcastRecords = async (
+  { database, sockets }: ServerContext,
+  {
+    organizationId,
+    scopeIds,
+    afterVersion,
+    lastVersion,
+  }: z.infer<typeof RECORDS_TOPIC.schema>,
+): Promise<void> => {
+  if (!sockets.hasConnections()) return;
+
+  const isInAffectedProject = scopeIds.includes(organizationId)
+    ? eq(records.organizationId, organizationId)
+    : isAnyId(records.scopeId, scopeIds);
+  const audiences = await database
+    .select({
+      projectId: records.scopeId,
+      userIds: sql<string[]>`json_agg(data->'userId')`,
+    })
+    .from(records)
+    .where(
+      and(IS_MEMBERSHIP, isInAffectedProject, sql`data->>'status' = 'active'`),
+    )
+    .groupBy(records.scopeId);
+
+  const rows =
+    lastVersion - afterVersion > MAX_SOCKET_RECORDS
+      ? null
+      : await selectRecordRows(
+          database,
+          and(
+            isAnyId(records.scopeId, [
+              organizationId,
+              ...audiences.map(({ projectId }) => projectId),
+            ]),
+            gt(records.version, afterVersion),
+            lte(records.version, lastVersion),
+          ),
+        );
+
+  for (const { projectId, userIds } of audiences) {
+    const projectRows = rows?.filter(
+      ({ scopeId }) => scopeId === projectId || scopeId === organizationId,
+    );
+    if (projectRows?.length === 0) continue;
+    sockets.sendToUsers(userIds, "note:updated", {
+      projectId,
+      records: projectRows && groupRecords(projectRows),
+    });
+  }
+};

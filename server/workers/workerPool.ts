@@ -1,0 +1,32 @@
+import { availableParallelism } from "node:os";
+import { Piscina } from "piscina";
+
+const MAX_THREADS = 4;
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+
+/** Runs CPU-bound work off the request thread. */
+export interface WorkerPool {
+  /** Calls the default export of `workers/<workerName>.worker.ts`. */
+  run: <Output>(workerName: string, input: unknown) => Promise<Output>;
+  close: () => Promise<void>;
+}
+
+export const createWorkerPool = (
+  getWorkerUrl: (workerName: string) => URL,
+  execArgv?: string[],
+): WorkerPool => {
+  const pool = new Piscina({
+    execArgv,
+    minThreads: 0,
+    // One core stays free for requests.
+    maxThreads: Math.min(MAX_THREADS, Math.max(2, availableParallelism() - 1)),
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  return {
+    run: <Output>(workerName: string, input: unknown) =>
+      pool.run(input, {
+        filename: getWorkerUrl(workerName).href,
+      }) as Promise<Output>,
+    close: () => pool.destroy(),
+  };
+};
