@@ -1,0 +1,13 @@
+// Copies drizzle-kit's SQL files into one JSON module, which every bundler can import.
+import { writeFileSync } from "node:fs";
+import { readMigrationFiles } from "drizzle-orm/migrator";
+
+const MIGRATIONS_DIRECTORY = "src/storage/migrations";
+
+const statements = readMigrationFiles({
+  migrationsFolder: MIGRATIONS_DIRECTORY,
+}).map(({ sql }) => sql);
+writeFileSync(
+  `${MIGRATIONS_DIRECTORY}/statements.json`,
+  `${JSON.stringify(statements, null, 2)}\n`,
+);

@@ -1,0 +1,44 @@
+import { ProjectGate } from "@app/components/ProjectGate";
+import { ConfirmProvider } from "@app/context/ConfirmContext";
+import { notesScreens } from "@app/features/Notes/routes";
+import { projectsScreens } from "@app/features/Projects/routes";
+import { syncScreens } from "@app/features/Sync/routes";
+import { ThemeContext } from "@app/theme/themes";
+import { NavigationContainer } from "@react-navigation/native";
+import { use, useState, type ReactNode } from "react";
+import { Portal } from "react-native-paper";
+import { Stack } from "./routes";
+import { SessionEffects } from "./SessionEffects";
+import { Tabs } from "./Tabs";
+
+/** The screens of a signed-in user. */
+export const AppNavigator = (): ReactNode => {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={use(ThemeContext).navigation}
+      onReady={() => {
+        setIsReady(true);
+      }}
+    >
+      {/* Sheets and dialogs render here, where they can use the session and navigate. */}
+      <Portal.Host>
+        <ConfirmProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {projectsScreens}
+            {syncScreens}
+            <Stack.Group
+              screenLayout={({ children }) => (
+                <ProjectGate>{children}</ProjectGate>
+              )}
+            >
+              {notesScreens}
+            </Stack.Group>
+          </Stack.Navigator>
+          {isReady && <SessionEffects />}
+        </ConfirmProvider>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+};

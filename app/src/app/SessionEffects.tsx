@@ -1,0 +1,11 @@
+import { useDraftRecovery } from "@app/features/Notes/hooks/useDraftRecovery";
+import { usePhotoPrefetch } from "@app/features/Notes/hooks/usePhotoPrefetch";
+import { useAutomaticSync } from "@app/features/Sync/hooks/useAutomaticSync";
+
+/** Runs the features' background work while a user is signed in. The hooks may navigate. */
+export const SessionEffects = (): null => {
+  useAutomaticSync();
+  useDraftRecovery();
+  usePhotoPrefetch();
+  return null;
+};

@@ -1,0 +1,148 @@
+import type { DeviceServices } from "@app/device/services";
+import { createLocalDatabase } from "@app/storage/database";
+import { MEDIA_DIRECTORY } from "@app/storage/paths";
+import { createStoredValue, type StoredValue } from "@app/storage/storedValue";
+import {
+  createApi,
+  emptyResponseSchema,
+  type JsonApi,
+} from "@chalkline/common/client/api";
+import {
+  userSchema,
+  type Session,
+  type User,
+} from "@chalkline/common/schemas/account";
+import { Mutex } from "async-mutex";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { openSession, type AppSession } from "./session";
+
+export const THEME_CHOICES = ["system", "light", "dark"] as const;
+
+interface RuntimeState {
+  isStarted: boolean;
+  session: AppSession | null;
+  /** The server ended the last session, so Sign-in explains why it shows. */
+  isSessionExpired: boolean;
+}
+
+/** The app without its screens. */
+export interface AppRuntime {
+  device: DeviceServices;
+  store: StoreApi<RuntimeState>;
+  user: StoredValue<User | null>;
+  themeChoice: StoredValue<(typeof THEME_CHOICES)[number]>;
+  /** For the routes that need no token. */
+  anonymousApi: JsonApi;
+  /** Restores the stored session. Later calls do nothing. */
+  start: () => Promise<void>;
+  /** Also replaces the token of the signed-in user, keeping the replica. */
+  signIn: (session: Session) => Promise<void>;
+  /** Works offline. Keeps the account's outbox and drafts. */
+  signOut: () => Promise<void>;
+  syncInBackground: () => Promise<boolean>;
+}
+
+export const createAppRuntime = (device: DeviceServices): AppRuntime => {
+  const { storage, tokenStore } = device;
+  const database = createLocalDatabase(device.executeSql);
+  const store = createStore<RuntimeState>(() => ({
+    isStarted: false,
+    session: null,
+    isSessionExpired: false,
+  }));
+  const user = createStoredValue(storage, "user", userSchema.nullable(), null);
+  const themeChoice = createStoredValue(
+    storage,
+    "theme",
+    z.enum(THEME_CHOICES),
+    "system",
+  );
+  const sessionLock = new Mutex();
+
+  const createJsonApi = (token?: string): JsonApi =>
+    createApi({ baseUrl: device.apiUrl, token, uploadFile: device.uploadFile });
+
+  const deleteServerCopies = async (): Promise<void> => {
+    await database.deleteAll();
+    await device.files.deleteDirectory(MEDIA_DIRECTORY);
+  };
+
+  const endSession = (
+    session: AppSession | null,
+    isSessionExpired: boolean,
+  ): Promise<void> =>
+    sessionLock.runExclusive(async () => {
+      if (!session || session !== store.getState().session) return;
+      await session.client.stop();
+      await tokenStore.deleteToken();
+      store.setState({ session: null, isSessionExpired });
+      await deleteServerCopies();
+      await device.notifications.setScheduled([]);
+      await user.set(null);
+    });
+
+  const startSession = async (token: string, userId: string): Promise<void> => {
+    let session: AppSession | null = null;
+    session = await openSession({
+      userId,
+      token,
+      device,
+      database,
+      onUnauthorized: () =>
+        void endSession(session, true).catch(device.reportError),
+    });
+    store.setState({ session, isSessionExpired: false });
+  };
+
+  const start = (): Promise<void> =>
+    sessionLock.runExclusive(async () => {
+      if (store.getState().isStarted) return;
+      const [token] = await Promise.all([
+        tokenStore.getToken(),
+        user.load(),
+        themeChoice.load(),
+      ]);
+      // The iOS keychain keeps the token after an uninstall; the user is gone then.
+      const userId = user.store.getState()?.id;
+      if (token && userId) await startSession(token, userId);
+      store.setState({ isStarted: true });
+    });
+
+  return {
+    device,
+    store,
+    user,
+    themeChoice,
+    anonymousApi: createJsonApi(),
+    start,
+    signIn: ({ token, user: signedInUser }) =>
+      sessionLock.runExclusive(async () => {
+        const { session } = store.getState();
+        await session?.client.stop();
+        // A sign-out that was cut short may have left another account's records.
+        if (session?.userId !== signedInUser.id) await deleteServerCopies();
+        await tokenStore.deleteToken();
+        await user.set(signedInUser);
+        await tokenStore.setToken(token);
+        await startSession(token, signedInUser.id);
+      }),
+    signOut: async () => {
+      const token = await tokenStore.getToken();
+      await endSession(store.getState().session, false);
+      if (!token) return;
+      // Offline, the token is only forgotten; the server expires it when unused.
+      createJsonApi(token)
+        .request({
+          method: "POST",
+          path: "/auth/logout",
+          schema: emptyResponseSchema,
+        })
+        .catch(() => undefined);
+    },
+    syncInBackground: async () => {
+      await start();
+      return store.getState().session?.client.syncNow() ?? true;
+    },
+  };
+};

@@ -1,0 +1,56 @@
+import { Button } from "@app/components/Button";
+import { Notice } from "@app/components/Notice";
+import { useConfirmation } from "@app/context/ConfirmContext";
+import { useSession } from "@app/context/SessionContext";
+import { useAction } from "@app/hooks/useAction";
+import { useOutbox } from "@app/hooks/useReplica";
+import type { OutboxEntry } from "@chalkline/common/client/outbox/entries";
+import { getNoteSaves } from "@chalkline/common/client/outbox/syncState";
+import { describeError } from "@chalkline/common/translations/describeError";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+/** A failed entry's reason, with Retry and Discard; nothing for any other entry. */
+export const FailureNotice = ({
+  entry: { sequence, failure },
+}: {
+  entry: OutboxEntry;
+}): ReactNode => {
+  const { t } = useTranslation();
+  const { client } = useSession();
+  const requestConfirmation = useConfirmation();
+  const retry = useAction(() => client.retryEntry(sequence), "toast");
+  const discard = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t("sync.discardTitle"),
+      message: t("sync.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await client.discardEntry(sequence);
+  }, "toast");
+
+  return (
+    <Notice tone="error" message={failure && describeError(failure, t)}>
+      <Button
+        mode="text"
+        isDestructive
+        label={t("common.discard")}
+        onPress={discard.run}
+      />
+      <Button mode="text" label={t("common.retry")} onPress={retry.run} />
+    </Notice>
+  );
+};
+
+/** The `FailureNotice` of a note's earliest failed save. */
+export const NoteFailureNotice = ({
+  noteId,
+}: {
+  noteId: string;
+}): ReactNode => {
+  const entry = useOutbox(({ entries }) =>
+    getNoteSaves(entries, noteId).find(({ failure }) => failure),
+  );
+  return entry && <FailureNotice entry={entry} />;
+};

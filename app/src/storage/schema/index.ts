@@ -1,0 +1,4 @@
+import { cachedPhotos, cursors, records } from "./replica";
+
+/** The tables whose rows are deleted when the user loses a project or signs out. */
+export const PROJECT_TABLES = [records, cursors, cachedPhotos];
