@@ -1,0 +1,39 @@
+import express, { Router } from "express";
+import { z } from "zod";
+import { faultSchema, type FaultInjector } from "../network/faults";
+import type { FakeMailer } from "./fakeMailer";
+
+const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
+
+interface StandIns {
+  fakeMailer: FakeMailer;
+  faultInjector: FaultInjector;
+  setClock: (now: Date) => void;
+}
+
+/** The `/dev` routes, which read and steer the stand-ins from this machine only. */
+export const createControlRouter = ({
+  fakeMailer,
+  faultInjector,
+  setClock,
+}: StandIns): Router =>
+  Router()
+    .use((request, response, next) => {
+      if (LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? ""))
+        next();
+      else response.sendStatus(403);
+    })
+    .use(express.json())
+    .get("/emails", (request, response) => {
+      response.json(
+        fakeMailer.sentEmails.filter(({ to }) => to === request.query.to),
+      );
+    })
+    .put("/faults", (request, response) => {
+      faultInjector.setFaults(z.array(faultSchema).parse(request.body));
+      response.sendStatus(204);
+    })
+    .put("/clock", (request, response) => {
+      setClock(z.object({ now: z.coerce.date() }).parse(request.body).now);
+      response.sendStatus(204);
+    });

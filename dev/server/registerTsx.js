@@ -1,0 +1,4 @@
+// Lets a worker thread load TypeScript.
+import { register } from "tsx/esm/api";
+
+register();
