@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { baseRecordSchema, projectRecordSchema } from "./base";
+import { SEVERITIES } from "./notes";
 
 export const LIBRARY_KINDS = ["standard", "reference", "template"] as const;
+export type LibraryKind = (typeof LIBRARY_KINDS)[number];
 
 /** What a NoteLink copies from its item. */
 const citationSchema = z.object({
@@ -10,6 +12,7 @@ const citationSchema = z.object({
   code: z.string().nullable(),
   edition: z.string().nullable(),
 });
+export type Citation = z.infer<typeof citationSchema>;
 
 export const libraryItemSchema = baseRecordSchema.extend({
   ...citationSchema.shape,
@@ -18,7 +21,15 @@ export const libraryItemSchema = baseRecordSchema.extend({
   projectId: z.string().nullable(),
   body: z.string(),
   fileUrl: z.string().nullable(),
+  /** Describes the media at `fileUrl`, so that clients can show it before a download. */
+  file: z
+    .object({ name: z.string(), mimeType: z.string(), byteCount: z.number() })
+    .nullable(),
   stageTags: z.array(z.string()),
+  /** The severity that a template gives a note. */
+  defaultSeverity: z.enum(SEVERITIES).nullable(),
+  /** The standards and references that a template attaches to a note. */
+  standardIds: z.array(z.string()),
   updatedAt: z.string(),
 });
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
