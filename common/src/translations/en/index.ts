@@ -1,6 +1,7 @@
 import { auth, authErrors } from "./auth";
 import { common, commonErrors, validation } from "./common";
 import { emails } from "./emails";
+import { filter } from "./filter";
 import { history } from "./history";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
@@ -11,6 +12,7 @@ export const english = {
   common,
   validation,
   emails,
+  filter,
   history,
   notes,
   projects,

@@ -2,6 +2,7 @@ import type { english } from "../en";
 import { auth, authErrors } from "./auth";
 import { common, commonErrors, validation } from "./common";
 import { emails } from "./emails";
+import { filter } from "./filter";
 import { history } from "./history";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
@@ -12,6 +13,7 @@ export const spanish: typeof english = {
   common,
   validation,
   emails,
+  filter,
   history,
   notes,
   projects,
