@@ -101,6 +101,7 @@ export const createProjectRecords = (userId: string): ProjectRecords => {
     createReader: () => ({
       get: index.get,
       getAll: index.getAll,
+      getDeleted: index.getDeleted,
       getByNote: index.getByNote,
     }),
     mergeConfirmed: (records) => {

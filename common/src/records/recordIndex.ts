@@ -24,6 +24,8 @@ export interface RecordReader {
   getAll: <Name extends Collection>(
     collection: Name,
   ) => readonly RecordOf<Name>[];
+  /** Returns a new array on every call. */
+  getDeleted: <Name extends Collection>(collection: Name) => RecordOf<Name>[];
   /** Returns a note's records that are not deleted. */
   getByNote: <Name extends NoteCollection>(
     collection: Name,
@@ -109,6 +111,10 @@ export const createRecordIndex = (
       );
       return table.cachedList as readonly RecordOf<Name>[];
     },
+    getDeleted: <Name extends Collection>(collection: Name) =>
+      [...getTable(collection).byId.values()].filter(
+        (record) => record.deletedAt !== null,
+      ) as RecordOf<Name>[],
     getByNote: <Name extends NoteCollection>(
       collection: Name,
       noteId: string,

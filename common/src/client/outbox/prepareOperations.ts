@@ -37,9 +37,10 @@ export const prepareOperations = (
     noteLinks: [...records.getByNote("noteLinks", noteId)],
   });
   const reader: RecordReader = {
+    ...records,
     get: (collection, id) =>
       noteRecords.get(collection, id) ?? records.get(collection, id),
-    getAll: records.getAll,
+
     getByNote: noteRecords.getByNote,
   };
 
