@@ -31,6 +31,42 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "message_counters" (
+	"project_id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"last_sequence" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"chat_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"pdf_url" text,
+	"pdf_name" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"user_id" uuid NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"chat_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	CONSTRAINT "read_markers_user_id_project_id_chat_id_pk" PRIMARY KEY("user_id","project_id","chat_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"push_token" text,
+	"time_zone" text NOT NULL,
+	"registered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "devices_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"organization_id" uuid NOT NULL,
@@ -85,6 +121,11 @@ CREATE TABLE "records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_counters" ADD CONSTRAINT "message_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_counters" ADD CONSTRAINT "note_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -93,6 +134,8 @@ ALTER TABLE "organizations" ADD CONSTRAINT "organizations_owner_id_users_id_fk" 
 ALTER TABLE "records" ADD CONSTRAINT "records_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "rate_limit_attempts_key_hash_expires_at_index" ON "rate_limit_attempts" USING btree ("key_hash","expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_project_id_sequence_index" ON "messages" USING btree ("project_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE INDEX "note_versions_note_id_index" ON "note_versions" USING btree ("note_id");--> statement-breakpoint
 CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint

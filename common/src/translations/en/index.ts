@@ -5,6 +5,7 @@ import { filter } from "./filter";
 import { history } from "./history";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
+import { push } from "./push";
 import { sync } from "./sync";
 
 export const english = {
@@ -16,6 +17,7 @@ export const english = {
   history,
   notes,
   projects,
+  push,
   sync,
   errors: {
     ...authErrors,

@@ -6,6 +6,7 @@ import { filter } from "./filter";
 import { history } from "./history";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
+import { push } from "./push";
 import { sync } from "./sync";
 
 export const spanish: typeof english = {
@@ -17,6 +18,7 @@ export const spanish: typeof english = {
   history,
   notes,
   projects,
+  push,
   sync,
   errors: {
     ...authErrors,
