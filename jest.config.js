@@ -73,6 +73,10 @@ export default {
     createNodeProject("node", [
       "<rootDir>/{common,dev,server}/tests/**/*.test.ts",
     ]),
+    {
+      ...createNodeProject("web", ["<rootDir>/frontend/tests/**/*.test.ts"]),
+      globalSetup: "<rootDir>/frontend/tests/support/buildWorkspace.js",
+    },
     createPhoneProject("ios"),
     createPhoneProject("android"),
   ],

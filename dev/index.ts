@@ -6,7 +6,11 @@ import { DATABASE_URL, ensureDevDatabase, runQuery } from "./database";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/logins";
 import { seedDemoSite } from "./demo/seed";
 import { startPreviewProxy } from "./preview/startPreviewProxy";
-import { startPhoneMetro, startPreviewMetro } from "./processes";
+import {
+  startPhoneMetro,
+  startPreviewMetro,
+  startWorkspaceBuild,
+} from "./processes";
 import { startDevServer } from "./server/startDevServer";
 import { createServerControl } from "./testing/serverControl";
 
@@ -37,6 +41,8 @@ const exitWithMessage = (error: unknown): never => {
 };
 
 await ensureDevDatabase().catch(exitWithMessage);
+
+startWorkspaceBuild();
 
 let isSeeding = false;
 const server = await startDevServer(
@@ -72,6 +78,7 @@ if (!process.argv.includes("--no-phone"))
 console.log(`
 Chalkline is running. Ctrl-C stops it.
 
+  Web workspace            http://localhost:${port}/workspace/
   Phone app in a browser   http://localhost:${previewPort}
   Phone app in Expo Go     exp://${lanAddress}:${phoneMetroPort}
   API                      http://${lanAddress}:${port}

@@ -4,6 +4,7 @@ import {
   type SpawnOptions,
 } from "node:child_process";
 import { createRequire } from "node:module";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 const getWorkspaceDirectory = (name: string): string =>
@@ -60,3 +61,19 @@ export const startPreviewMetro = (port: number): ChildProcess =>
     "ignore",
     "inherit",
   ]);
+
+/** Rebuilds the web workspace on each change; the server serves it as in production. */
+export const startWorkspaceBuild = (): ChildProcess => {
+  const cwd = getWorkspaceDirectory("frontend");
+  const packagePath = createRequire(`${cwd}/`).resolve("vite/package.json");
+  return startNodeProcess(
+    [
+      path.join(packagePath, "../bin/vite.js"),
+      "build",
+      "--watch",
+      "--logLevel",
+      "error",
+    ],
+    { cwd, stdio: ["ignore", "inherit", "inherit"] },
+  );
+};

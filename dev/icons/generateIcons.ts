@@ -5,20 +5,26 @@ import sharp from "sharp";
 
 const ICONS = [
   {
-    fileName: "icon.png",
+    filePath: "frontend/public/favicon.png",
+    size: 64,
+    margin: 0,
+    background: LIGHT_COLORS.accent,
+  },
+  {
+    filePath: "app/assets/icon.png",
     size: 1024,
     margin: 0,
     background: LIGHT_COLORS.accent,
   },
   // Android masks an adaptive icon down to its inner two thirds.
   {
-    fileName: "icon-foreground.png",
+    filePath: "app/assets/icon-foreground.png",
     size: 1024,
     margin: 20,
     background: "none",
   },
   {
-    fileName: "notification-icon.png",
+    filePath: "app/assets/notification-icon.png",
     size: 96,
     margin: -10,
     background: "none",
@@ -30,11 +36,11 @@ const paths = LOGO_STROKES.map(
     `<path d="${d}" stroke-width="${strokeWidth}" opacity="${opacity}"/>`,
 );
 
-for (const { fileName, size, margin, background } of ICONS) {
+for (const { filePath, size, margin, background } of ICONS) {
   const viewSize = LOGO_VIEW_SIZE + 2 * margin;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${-margin} ${-margin} ${viewSize} ${viewSize}">
     <rect width="100%" height="100%" fill="${background}"/>
     <g fill="none" stroke="${LIGHT_COLORS.onAccent}" stroke-linecap="round" stroke-linejoin="round">${paths.join("")}</g>
   </svg>`;
-  await sharp(Buffer.from(svg)).png().toFile(`app/assets/${fileName}`);
+  await sharp(Buffer.from(svg)).png().toFile(filePath);
 }

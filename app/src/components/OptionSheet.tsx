@@ -1,4 +1,5 @@
 import { SPACING } from "@app/theme/metrics";
+import type { FilterOption } from "@chalkline/common/search/filterOptions";
 import { normalizeText } from "@chalkline/common/search/normalizeText";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,13 +12,7 @@ import { useOverlayStyles } from "./styles/useOverlayStyles";
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 const MAX_INDENT_DEPTH = 5;
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-  /** For a tree: the labels above this option. They indent it, and a search covers them. */
-  ancestorLabels?: string[];
-}
+export type Option<Value> = FilterOption<Value>;
 
 export interface OptionSheetProps<Value> {
   title: string;

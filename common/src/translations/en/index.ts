@@ -7,6 +7,7 @@ import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
 import { sync } from "./sync";
+import { web } from "./web";
 
 export const english = {
   auth,
@@ -19,6 +20,7 @@ export const english = {
   projects,
   push,
   sync,
+  web,
   errors: {
     ...authErrors,
     ...commonErrors,

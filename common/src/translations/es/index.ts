@@ -8,6 +8,7 @@ import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
 import { sync } from "./sync";
+import { web } from "./web";
 
 export const spanish: typeof english = {
   auth,
@@ -20,6 +21,7 @@ export const spanish: typeof english = {
   projects,
   push,
   sync,
+  web,
   errors: {
     ...authErrors,
     ...commonErrors,

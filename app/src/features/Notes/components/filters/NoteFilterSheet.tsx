@@ -2,7 +2,6 @@ import { Button } from "@app/components/Button";
 import { Chip } from "@app/components/Chip";
 import { DateField } from "@app/components/DateField";
 import { MultiSelectField } from "@app/components/MultiSelectField";
-import type { Option } from "@app/components/OptionSheet";
 import { Section } from "@app/components/Section";
 import { SelectField } from "@app/components/SelectField";
 import { Sheet } from "@app/components/Sheet";
@@ -14,6 +13,7 @@ import { useCollection } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import type { NoteFilter } from "@chalkline/common/schemas/noteFilter";
 import { SEVERITIES, STATUSES } from "@chalkline/common/schemas/records/notes";
+import { listCitedItemOptions } from "@chalkline/common/search/filterOptions";
 import { toggleValue } from "@chalkline/common/search/toggleValue";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,21 +27,6 @@ export interface NoteFilterProps {
   offersVoided?: boolean;
 }
 
-const useCitedItemOptions = (): Option<string>[] => {
-  const links = useCollection("noteLinks");
-  return useMemo(
-    () =>
-      [...new Map(links.map((link) => [link.libraryItemId, link])).values()]
-        .map(({ libraryItemId, title, code }) => ({
-          value: libraryItemId,
-          label: title,
-          description: code ?? undefined,
-        }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-    [links],
-  );
-};
-
 export const NoteFilterSheet = ({
   filter,
   onChange,
@@ -52,7 +37,8 @@ export const NoteFilterSheet = ({
   const shared = useSharedStyles();
   const stageOptions = useStageOptions();
   const assigneeOptions = useAssigneeOptions(() => true);
-  const itemOptions = useCitedItemOptions();
+  const links = useCollection("noteLinks");
+  const itemOptions = useMemo(() => listCitedItemOptions(links), [links]);
   const matchCount = useFilteredNotes(filter).length;
   const updateFilter = (changes: NoteFilter): void => {
     onChange({ ...filter, ...changes });

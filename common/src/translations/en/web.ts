@@ -1,0 +1,37 @@
+export const web = {
+  project: "Project",
+  pages: { dashboard: "Dashboard", reports: "Reports", account: "Account" },
+  theme: "Theme",
+  themes: { system: "System theme", light: "Light theme", dark: "Dark theme" },
+  signOut: "Sign out",
+  requestAnotherCode: "Ask for another code",
+  offline:
+    "Can't reach the server, so what you see may be out of date. Reconnecting…",
+  noProjects: "You have no projects yet",
+  noProjectsHint:
+    "Create one in the Chalkline phone app, or ask a manager to invite {{email}}.",
+  checkAgain: "Check again",
+  projectForbidden: "You aren't a member of this project",
+  projectForbiddenHint: "Ask one of its managers to invite {{email}}.",
+  showMyProjects: "Show my projects",
+  filters: {
+    shortcut: "Shortcut",
+    fromDate: "From",
+    toDate: "To",
+    selection_one: "{{count}} selected note",
+    selection_other: "{{count, number}} selected notes",
+  },
+  notes: {
+    number: "No.",
+    createdAt: "Recorded",
+    overdue: "Overdue",
+    showMore: "Show more ({{remaining, number}} left)",
+    empty: "No notes yet",
+    emptyHint: "Notes appear here as they are recorded in the phone app.",
+    back: "Back to notes",
+    missing: "This project has no such note",
+    noBody: "No description",
+    photos: "Photos",
+    links: "Linked library items",
+  },
+};

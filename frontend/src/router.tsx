@@ -1,0 +1,35 @@
+import { createBrowserRouter, Navigate } from "react-router-dom";
+import { Loading } from "./components/Loading";
+import { FailurePage } from "./layout/FailurePage";
+import { ProjectGate } from "./layout/ProjectGate";
+import { SessionGate } from "./layout/SessionGate";
+import { StartPage } from "./layout/StartPage";
+import { NoteDetailPage } from "./pages/NoteDetail";
+import { NotesPage } from "./pages/Notes";
+import { restoreSession } from "./services/session";
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: SessionGate,
+      loader: restoreSession,
+      shouldRevalidate: () => false,
+      ErrorBoundary: FailurePage,
+      HydrateFallback: Loading,
+      children: [
+        { index: true, Component: StartPage },
+        {
+          path: "projects/:projectId",
+          Component: ProjectGate,
+          children: [
+            { index: true, element: <Navigate to="notes" replace /> },
+            { path: "notes", Component: NotesPage },
+            { path: "notes/:noteId", Component: NoteDetailPage },
+          ],
+        },
+        { path: "*", element: <Navigate to="/" replace /> },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);
