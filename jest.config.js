@@ -5,9 +5,9 @@ const requireFromApp = createRequire(
 );
 
 const APP_ALIAS = { "^@app/(.*)$": "<rootDir>/app/src/$1" };
-const ES_MODULE_PACKAGES = "uuid|fast-check|pure-rand";
+const ES_MODULE_PACKAGES = "uuid|fast-check|pure-rand|d3-|internmap";
 const REACT_NATIVE_PACKAGES =
-  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|color|d3-|internmap";
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|color";
 
 const createNodeProject = (name, testMatch) => ({
   displayName: name,

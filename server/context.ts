@@ -4,6 +4,7 @@ import type { Database } from "./database/connection";
 import type { EventBus } from "./database/eventBus";
 import type { Mailer } from "./emails/mailer";
 import type { MediaStore } from "./media/mediaStore";
+import type { PushSender } from "./push/pushSender";
 import type { SocketHub } from "./websocket/socketHub";
 import type { WorkerPool } from "./workers/workerPool";
 
@@ -12,6 +13,7 @@ export interface ServerServices {
   publicUrl: string;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   mediaStore: MediaStore;
   workerPool: WorkerPool;
   getNow: () => Date;

@@ -7,6 +7,7 @@ import { createSmtpMailer } from "./emails/smtpMailer";
 import { readEnvironment } from "./env";
 import { createLogger } from "./logger";
 import { createDirectoryMediaStore } from "./media/mediaStore";
+import { createExpoPushSender } from "./push/expoPushSender";
 import { createWorkspaceRouter } from "./routes/workspace";
 import { createWorkerPool } from "./workers/workerPool";
 
@@ -28,6 +29,7 @@ const server = await createServer({
   publicUrl: env.PUBLIC_URL,
   trustProxy: env.TRUST_PROXY,
   mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+  pushSender: createExpoPushSender(env.EXPO_ACCESS_TOKEN),
   mediaStore: createDirectoryMediaStore(env.MEDIA_DIRECTORY),
   workerPool: createWorkerPool(
     (name) => new URL(`workers/${name}.worker.js`, import.meta.url),

@@ -2,11 +2,13 @@ import express, { Router } from "express";
 import { z } from "zod";
 import { faultSchema, type FaultInjector } from "../network/faults";
 import type { FakeMailer } from "./fakeMailer";
+import type { FakePushSender } from "./fakePushSender";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
 interface StandIns {
   fakeMailer: FakeMailer;
+  fakePushSender: FakePushSender;
   faultInjector: FaultInjector;
   setClock: (now: Date) => void;
 }
@@ -14,6 +16,7 @@ interface StandIns {
 /** The `/dev` routes, which read and steer the stand-ins from this machine only. */
 export const createControlRouter = ({
   fakeMailer,
+  fakePushSender,
   faultInjector,
   setClock,
 }: StandIns): Router =>
@@ -27,6 +30,11 @@ export const createControlRouter = ({
     .get("/emails", (request, response) => {
       response.json(
         fakeMailer.sentEmails.filter(({ to }) => to === request.query.to),
+      );
+    })
+    .get("/pushes", (request, response) => {
+      response.json(
+        fakePushSender.sentPushes.filter(({ to }) => to === request.query.to),
       );
     })
     .put("/faults", (request, response) => {

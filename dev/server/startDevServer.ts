@@ -12,6 +12,7 @@ import { createFaultInjector } from "../network/faults";
 import { startListening } from "../network/proxy";
 import { createControlRouter } from "./controlRouter";
 import { createFakeMailer, DEV_MAIL_FROM } from "./fakeMailer";
+import { createFakePushSender } from "./fakePushSender";
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -42,6 +43,7 @@ export const startDevServer = async (
     path.join(dataDirectory, "mail"),
     printLine,
   );
+  const fakePushSender = createFakePushSender(printLine);
   const faultInjector = createFaultInjector();
   let clockOffsetMs = 0;
 
@@ -54,6 +56,7 @@ export const startDevServer = async (
     mailer: smtpUrl
       ? chainMailers(createSmtpMailer(smtpUrl, DEV_MAIL_FROM), fakeMailer)
       : fakeMailer,
+    pushSender: fakePushSender,
     mediaStore: createDirectoryMediaStore(path.join(dataDirectory, "media")),
     workerPool: createWorkerPool(
       (name) =>
@@ -71,7 +74,12 @@ export const startDevServer = async (
   };
   const controlApp = express().use(
     "/dev",
-    createControlRouter({ fakeMailer, faultInjector, setClock }),
+    createControlRouter({
+      fakeMailer,
+      fakePushSender,
+      faultInjector,
+      setClock,
+    }),
   );
   httpServer.on("request", (request, response) => {
     if (request.url?.startsWith("/dev/")) controlApp(request, response);

@@ -1,8 +1,11 @@
 import type { ServerContext } from "../context";
+import { startPushWorkers } from "../push/workers";
 import { startInvitationWorker } from "./invitations";
 
 export const startJobWorkers = async (
   context: ServerContext,
 ): Promise<void> => {
+  // First, since the other workers enqueue pushes.
+  await startPushWorkers(context);
   await startInvitationWorker(context);
 };

@@ -1,3 +1,6 @@
+import { createDevicesRouter } from "./devices";
+import { createScheduleRouter } from "./schedule";
+import { createLibraryRouter } from "./library";
 import { MAX_SYNC_BODY_BYTES } from "@chalkline/common/schemas/limits";
 import express, { Router } from "express";
 import type { ServerContext } from "../context";
@@ -17,6 +20,9 @@ const SIGNED_IN_ROUTER_FACTORIES = [
   createProjectsRouter,
   createMembersRouter,
   createStagesRouter,
+  createLibraryRouter,
+  createScheduleRouter,
+  createDevicesRouter,
 ];
 
 export const createApiRouter = (context: ServerContext): Router =>

@@ -35,12 +35,14 @@ export const timeZoneSchema = z
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
 
 /** Removes what PostgreSQL's `jsonb` rejects, and normalizes line ends. */
-export const sanitizeText = (text: string): string =>
+export const sanitizeCharacters = (text: string): string =>
   text
     .replaceAll("\0", "")
     .replace(LONE_SURROGATE_PATTERN, "\uFFFD")
-    .replace(/\r\n?/g, "\n")
-    .trim();
+    .replace(/\r\n?/g, "\n");
+
+export const sanitizeText = (text: string): string =>
+  sanitizeCharacters(text).trim();
 
 /** Typed or pasted text; `maxLength` applies after `sanitizeText`. */
 export const createTextSchema = (maxLength: number): z.ZodString =>

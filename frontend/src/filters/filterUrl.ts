@@ -25,16 +25,19 @@ const TEXT_FIELDS = [
 const NULL_VALUE = "none";
 const HASH_PREFIX = "#notes=";
 
+/** @param currentSearch - Its parameters that are not part of a filter are kept. */
 export const formatFilterUrl = (
   filter: NoteFilter,
   notes: readonly Note[],
+  currentSearch = "",
 ): FilterUrl => {
-  const params = new URLSearchParams();
+  const params = new URLSearchParams(currentSearch);
+  for (const field of [...LIST_FIELDS, ...TEXT_FIELDS]) params.delete(field);
   for (const field of LIST_FIELDS) {
     for (const value of filter[field] ?? [])
       params.append(field, value ?? NULL_VALUE);
   }
-  for (const field of [...TEXT_FIELDS, "query"] as const) {
+  for (const field of TEXT_FIELDS) {
     if (filter[field]) params.set(field, filter[field]);
   }
 
@@ -58,7 +61,7 @@ export const parseFilterSearch = (search: string): NoteFilter => {
         .getAll(field)
         .map((value) => (value === NULL_VALUE ? null : value)),
     })),
-    ...[...TEXT_FIELDS, "query"].map((field) => ({
+    ...TEXT_FIELDS.map((field) => ({
       [field]: params.get(field),
     })),
   ];

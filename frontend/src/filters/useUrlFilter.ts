@@ -31,7 +31,7 @@ export const useUrlFilter = (): UrlFilter => {
   return {
     filter,
     setFilter: (newFilter, options) =>
-      void navigate(formatFilterUrl(newFilter, notes), {
+      void navigate(formatFilterUrl(newFilter, notes, search), {
         ...options,
         preventScrollReset: true,
         flushSync: true,
