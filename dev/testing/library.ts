@@ -3,6 +3,7 @@ import type { LibraryItemInput } from "@chalkline/common/schemas/library";
 import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import type { AxiosResponse } from "axios";
 import { requireSuccess } from "./http";
+import { uploadMedia } from "./notes";
 import type { TestUser } from "./serverControl";
 
 type ItemFields = Partial<LibraryItemInput & { id: string }>;
@@ -51,3 +52,15 @@ export const createLibraryItem = (
   fields?: ItemFields,
 ): Promise<LibraryItem> =>
   requireSuccess(putLibraryItem(manager, projectId, fields));
+
+/** Returns the `fileUrl` of the uploaded file. */
+export const uploadAttachment = async (
+  manager: TestUser,
+  projectId: string,
+  file: Parameters<typeof uploadMedia>[2],
+): Promise<string> => {
+  const { url } = await requireSuccess(
+    uploadMedia(manager, { projectId, kind: "attachment" }, file),
+  );
+  return url;
+};

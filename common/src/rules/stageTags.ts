@@ -1,4 +1,5 @@
 import { normalizeText } from "../search/normalizeText";
+import { splitWords } from "../search/splitWords";
 
 /** Plural and singular endings of English, Spanish and Portuguese, without accents. */
 const ENDINGS = [
@@ -11,9 +12,6 @@ const ENDINGS = [
   ["ens", "em"],
 ] as const;
 const MIN_SINGULAR_LENGTH = 2;
-
-const splitWords = (text: string): string[] =>
-  normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Returns `word`, and each singular of which it could be the plural. */
 const listWordForms = (word: string): string[] => [

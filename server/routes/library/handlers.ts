@@ -1,5 +1,8 @@
 import { canManageProject } from "@chalkline/common/rules/permissions";
-import { libraryItemInputSchema } from "@chalkline/common/schemas/library";
+import {
+  libraryItemInputSchema,
+  starterTemplatesRequestSchema,
+} from "@chalkline/common/schemas/library";
 import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import type { Request } from "express";
 import type { ServerContext } from "../../context";
@@ -10,11 +13,14 @@ import { getUserId } from "../auth/middleware";
 import { HttpError } from "../errors";
 import { getIdParam, type Handlers } from "../request";
 import { isInProjectLibrary, saveItem, type LibraryWriter } from "./saveItem";
+import { addStarterTemplates } from "./starterTemplates";
 
 export const createLibraryHandlers = ({
   database,
   getNow,
-}: ServerContext): Handlers<"saveItem" | "deleteItem" | "restoreItem"> => {
+}: ServerContext): Handlers<
+  "saveItem" | "deleteItem" | "restoreItem" | "addStarterTemplates"
+> => {
   /** Runs `work` for a manager of the project, under the organization's lock. */
   const writeLibrary = async <Result>(
     request: Request,
@@ -74,6 +80,17 @@ export const createLibraryHandlers = ({
 
     restoreItem: async (request, response) => {
       response.json(await setItemDeleted(request, false));
+    },
+
+    addStarterTemplates: async (request, response) => {
+      const { language } = starterTemplatesRequestSchema.parse(request.body);
+      response
+        .status(201)
+        .json(
+          await writeLibrary(request, (writer) =>
+            addStarterTemplates(writer, language),
+          ),
+        );
     },
   };
 };

@@ -7,5 +7,9 @@ export const createLibraryRouter = (context: ServerContext): Router => {
   return Router()
     .put("/projects/:id/library-items/:itemId", handlers.saveItem)
     .delete("/projects/:id/library-items/:itemId", handlers.deleteItem)
-    .post("/projects/:id/library-items/:itemId/restore", handlers.restoreItem);
+    .post("/projects/:id/library-items/:itemId/restore", handlers.restoreItem)
+    .post(
+      "/projects/:id/library-items/starter-templates",
+      handlers.addStarterTemplates,
+    );
 };

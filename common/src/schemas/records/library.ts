@@ -14,6 +14,13 @@ const citationSchema = z.object({
 });
 export type Citation = z.infer<typeof citationSchema>;
 
+const attachmentFileSchema = z.object({
+  name: z.string(),
+  mimeType: z.string(),
+  byteCount: z.number(),
+});
+export type AttachmentFile = z.infer<typeof attachmentFileSchema>;
+
 export const libraryItemSchema = baseRecordSchema.extend({
   ...citationSchema.shape,
   organizationId: z.string(),
@@ -22,9 +29,7 @@ export const libraryItemSchema = baseRecordSchema.extend({
   body: z.string(),
   fileUrl: z.string().nullable(),
   /** Describes the media at `fileUrl`, so that clients can show it before a download. */
-  file: z
-    .object({ name: z.string(), mimeType: z.string(), byteCount: z.number() })
-    .nullable(),
+  file: attachmentFileSchema.nullable(),
   stageTags: z.array(z.string()),
   /** The severity that a template gives a note. */
   defaultSeverity: z.enum(SEVERITIES).nullable(),

@@ -3,6 +3,7 @@ import { common, commonErrors, validation } from "./common";
 import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
+import { library, libraryErrors } from "./library";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
@@ -16,6 +17,7 @@ export const english = {
   emails,
   filter,
   history,
+  library,
   notes,
   projects,
   push,
@@ -24,6 +26,7 @@ export const english = {
   errors: {
     ...authErrors,
     ...commonErrors,
+    ...libraryErrors,
     ...projectsErrors,
   },
 };

@@ -4,6 +4,7 @@ import { common, commonErrors, validation } from "./common";
 import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
+import { library, libraryErrors } from "./library";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
@@ -17,6 +18,7 @@ export const spanish: typeof english = {
   emails,
   filter,
   history,
+  library,
   notes,
   projects,
   push,
@@ -25,6 +27,7 @@ export const spanish: typeof english = {
   errors: {
     ...authErrors,
     ...commonErrors,
+    ...libraryErrors,
     ...projectsErrors,
   },
 };

@@ -1,0 +1,51 @@
+import { createTagMatcher, deduplicateTags } from "../rules/stageTags";
+import type { LibraryScope } from "../schemas/library";
+import {
+  LIBRARY_KINDS,
+  type LibraryItem,
+  type LibraryKind,
+} from "../schemas/records/library";
+
+export interface LibraryFilter {
+  tag: string | null;
+  scope: LibraryScope | null;
+}
+
+export const EMPTY_LIBRARY_FILTER: LibraryFilter = { tag: null, scope: null };
+
+export type ItemsByKind = Record<LibraryKind, LibraryItem[]>;
+
+export const getItemScope = ({ projectId }: LibraryItem): LibraryScope =>
+  projectId === null ? "organization" : "project";
+
+/** Returns the distinct WBS tags of `items`, in alphabetical order. */
+export const listTags = (items: readonly LibraryItem[]): string[] =>
+  deduplicateTags(items.flatMap(({ stageTags }) => stageTags)).sort((a, b) =>
+    a.localeCompare(b),
+  );
+
+/** Returns the `items` that pass `filter`, by kind and in their given order. */
+export const filterItemsByKind = (
+  items: readonly LibraryItem[],
+  { tag, scope }: LibraryFilter,
+): ItemsByKind => {
+  const itemsByKind: ItemsByKind = {
+    standard: [],
+    reference: [],
+    template: [],
+  };
+  for (const item of tag === null ? items : createTagMatcher(items)([tag])) {
+    if (scope === null || getItemScope(item) === scope)
+      itemsByKind[item.kind].push(item);
+  }
+  return itemsByKind;
+};
+
+/** Returns `preferredKind`, unless only another kind's tab has something to show. */
+export const getKindWithItems = (
+  itemsByKind: ItemsByKind,
+  preferredKind: LibraryKind,
+): LibraryKind =>
+  [preferredKind, ...LIBRARY_KINDS].find(
+    (kind) => itemsByKind[kind].length > 0,
+  ) ?? preferredKind;
