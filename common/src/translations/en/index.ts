@@ -7,6 +7,7 @@ import { library, libraryErrors } from "./library";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { stats } from "./stats";
 import { sync } from "./sync";
 import { web } from "./web";
 
@@ -21,6 +22,7 @@ export const english = {
   notes,
   projects,
   push,
+  stats,
   sync,
   web,
   errors: {

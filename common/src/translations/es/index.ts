@@ -8,6 +8,7 @@ import { library, libraryErrors } from "./library";
 import { notes } from "./notes";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { stats } from "./stats";
 import { sync } from "./sync";
 import { web } from "./web";
 
@@ -22,6 +23,7 @@ export const spanish: typeof english = {
   notes,
   projects,
   push,
+  stats,
   sync,
   web,
   errors: {
