@@ -46,3 +46,14 @@ export const updateProfile = (
   body: ProfileRequest,
 ): Promise<User> =>
   api.request({ method: "PATCH", path: "/me", body, schema: userSchema });
+
+export const fetchProfile = (api: JsonApi): Promise<User> =>
+  api.request({ method: "GET", path: "/me", schema: userSchema });
+
+export const setPassword = (api: JsonApi, password: string): Promise<void> =>
+  api.request({
+    method: "PUT",
+    path: "/me/password",
+    body: { password },
+    schema: emptyResponseSchema,
+  });

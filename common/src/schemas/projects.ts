@@ -28,8 +28,13 @@ export const createProjectRequestSchema = projectInputSchema.extend({
 export type CreateProjectRequest = z.infer<typeof createProjectRequestSchema>;
 
 export const updateProjectRequestSchema = projectInputSchema
-  .extend({ logoUrl: mediaUrlSchema.nullable() })
+  .extend({
+    logoUrl: mediaUrlSchema.nullable(),
+    /** Renames the project's organization, which only its owner may do. */
+    organizationName: createTextSchema(MAX_PROJECT_NAME_LENGTH).min(1),
+  })
   .partial();
+export type UpdateProjectRequest = z.infer<typeof updateProjectRequestSchema>;
 
 export const projectSummarySchema = projectSchema.extend({
   role: z.enum(ROLES),
@@ -50,3 +55,4 @@ export const roleRequestSchema = z.object({ role: z.enum(ROLES) });
 export const invitationRequestSchema = roleRequestSchema.extend({
   email: emailSchema,
 });
+export type InvitationRequest = z.infer<typeof invitationRequestSchema>;

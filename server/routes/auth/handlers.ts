@@ -13,7 +13,7 @@ import { sessions, users, type UserRow } from "../../database/schema/accounts";
 import { MailRejectedError } from "../../emails/mailer";
 import { renderSignInCodeEmail } from "../../emails/SignInCodeEmail";
 import { HttpError } from "../errors";
-import { findOrCreateUser, serializeUser } from "../me/users";
+import { registerUser, serializeUser } from "../me/users";
 import { refreshMemberships } from "../members/memberships";
 import type { Handlers } from "../request";
 import { createSignInCode, redeemSignInCode } from "./codes";
@@ -24,8 +24,10 @@ import {
   requireOwnOrigin,
   revokeSessions,
   SESSION_COOKIE_NAME,
-  SESSION_IDLE_DAYS,
 } from "./sessions";
+
+// The longest that browsers allow; the server expires an unused token sooner.
+const COOKIE_LIFETIME_DAYS = 400;
 
 export const createAuthHandlers = (
   context: ServerContext,
@@ -52,7 +54,7 @@ export const createAuthHandlers = (
     if (usesCookie)
       response.cookie(SESSION_COOKIE_NAME, token, {
         ...cookieOptions,
-        maxAge: milliseconds({ days: SESSION_IDLE_DAYS }),
+        maxAge: milliseconds({ days: COOKIE_LIFETIME_DAYS }),
       });
     response.json({
       token: usesCookie ? null : token,
@@ -95,7 +97,7 @@ export const createAuthHandlers = (
       await startSession(
         request,
         response,
-        await findOrCreateUser(database, email, language),
+        await registerUser(database, email, language),
       );
     },
 

@@ -6,13 +6,14 @@ import { hash } from "@node-rs/argon2";
 import { subMinutes } from "date-fns/subMinutes";
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
+import { publishEvent } from "../../database/eventBus";
 import { sessions, users } from "../../database/schema/accounts";
 import { getCaller } from "../auth/middleware";
 import { revokeSessions } from "../auth/sessions";
 import { HttpError } from "../errors";
 import { refreshMemberships } from "../members/memberships";
 import type { Handlers } from "../request";
-import { serializeUser } from "./users";
+import { serializeUser, USER_UPDATED_TOPIC } from "./users";
 
 const FRESH_SIGN_IN_MINUTES = 10;
 
@@ -32,6 +33,7 @@ export const createMeHandlers = ({
     if (Object.keys(changes).length > 0)
       await database.update(users).set(changes).where(eq(users.id, user.id));
     await refreshMemberships(database, user);
+    await publishEvent(database, USER_UPDATED_TOPIC, { userId: user.id });
     response.json(serializeUser(user));
   },
 

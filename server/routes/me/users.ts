@@ -1,7 +1,14 @@
 import assert from "node:assert";
 import type { Language, User } from "@chalkline/common/schemas/account";
+import { eq } from "drizzle-orm";
+import { z } from "zod";
 import type { Database } from "../../database/connection";
 import { users, type UserRow } from "../../database/schema/accounts";
+
+export const USER_UPDATED_TOPIC = {
+  name: "user-updated",
+  schema: z.object({ userId: z.string() }),
+};
 
 export const serializeUser = ({
   passwordHash,
@@ -26,4 +33,16 @@ export const findOrCreateUser = async (
     .returning();
   assert(user);
   return user;
+};
+
+/** An invitation creates the user with the inviter's language, which the first sign-in replaces. */
+export const registerUser = async (
+  database: Database,
+  email: string,
+  language?: Language,
+): Promise<UserRow> => {
+  const user = await findOrCreateUser(database, email, language);
+  if (!language || user.displayName !== null) return user;
+  await database.update(users).set({ language }).where(eq(users.id, user.id));
+  return { ...user, language };
 };

@@ -38,7 +38,11 @@ const updateMembership = (
         "memberships",
         membershipId,
       );
-      if (membership?.projectId !== project.id)
+      // A repeated removal succeeds; any other change needs a current member.
+      if (
+        membership?.projectId !== project.id ||
+        (membership.status === "removed" && changes.status !== "removed")
+      )
         throw new HttpError(
           404,
           "not_found",
@@ -92,7 +96,7 @@ export const createMemberHandlers = (
           );
           if (isAssignable(existingMembership))
             throw new HttpError(
-              409,
+              422,
               "already_member",
               "The address already has a membership in this project",
             );

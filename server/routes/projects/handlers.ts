@@ -3,19 +3,16 @@ import {
   createProjectRequestSchema,
   updateProjectRequestSchema,
 } from "@chalkline/common/schemas/projects";
-import { eq } from "drizzle-orm";
 import type { ServerContext } from "../../context";
-import { findRecord } from "../../database/readRecords";
-import { organizations } from "../../database/schema/records";
 import { writeRecords } from "../../database/writeRecords";
 import { requireProjectMedia } from "../../media/mediaRows";
 import { requireProjectAccess } from "../access";
 import { getCaller, getUserId } from "../auth/middleware";
-import { HttpError } from "../errors";
-import { buildMembership, refreshMemberships } from "../members/memberships";
+import { refreshMemberships } from "../members/memberships";
 import { getIdParam, type Handlers } from "../request";
+import { createProject } from "./createProject";
 import { listProjects } from "./listProjects";
-import { getOrganizationOwner, resolveOrganizationId } from "./organizations";
+import { renameOrganization } from "./organizations";
 
 export const createProjectHandlers = ({
   database,
@@ -32,53 +29,8 @@ export const createProjectHandlers = ({
   createProject: async (request, response) => {
     const { user } = getCaller(request);
     const input = createProjectRequestSchema.parse(request.body);
-    const { id, name, code = null, startDate, timeZone } = input;
-    const organizationId = await resolveOrganizationId(database, user, input);
-
-    const project = await writeRecords(
-      database,
-      organizationId,
-      async ({ transaction, storeRecord, storeRecords }) => {
-        const existingProject = await findRecord(transaction, "projects", id);
-        const isRepeat =
-          existingProject?.ownerId === user.id &&
-          existingProject.organizationId === organizationId;
-        if (isRepeat) return existingProject;
-        // Project and organization ids share `records.scopeId`, so they must differ.
-        if (
-          existingProject ||
-          (await transaction.$count(organizations, eq(organizations.id, id))) >
-            0
-        ) {
-          throw new HttpError(409, "id_in_use", `id ${id} is in use`);
-        }
-
-        const newProject = await storeRecord("projects", {
-          id,
-          version: 0,
-          deletedAt: null,
-          organizationId,
-          name,
-          code,
-          startDate,
-          timeZone,
-          logoUrl: null,
-          ownerId: user.id,
-          createdAt: getNow().toISOString(),
-        });
-        const owner = await getOrganizationOwner(transaction, organizationId);
-        const managers = owner.id === user.id ? [user] : [user, owner];
-        await storeRecords({
-          memberships: managers.map((manager) =>
-            buildMembership(manager, {
-              projectId: id,
-              role: "manager",
-              status: "active",
-            }),
-          ),
-        });
-        return newProject;
-      },
+    const project = await database.transaction((transaction) =>
+      createProject(transaction, user, input, getNow()),
     );
     response.status(201).json(project);
   },
@@ -91,7 +43,10 @@ export const createProjectHandlers = ({
       getIdParam(request),
       canManageProject,
     );
-    const changes = updateProjectRequestSchema.parse(request.body);
+    const { id, organizationId } = access.project;
+    const { organizationName, ...changes } = updateProjectRequestSchema.parse(
+      request.body,
+    );
     if (changes.logoUrl)
       await requireProjectMedia(
         database,
@@ -102,13 +57,21 @@ export const createProjectHandlers = ({
 
     const updatedProject = await writeRecords(
       database,
-      access.project.organizationId,
+      organizationId,
       async ({ transaction, storeRecord }) => {
         const { project } = await requireProjectAccess(
           transaction,
           userId,
-          access.project.id,
+          id,
+          canManageProject,
         );
+        if (organizationName)
+          await renameOrganization(
+            transaction,
+            userId,
+            organizationId,
+            organizationName,
+          );
         return storeRecord("projects", { ...project, ...changes });
       },
     );

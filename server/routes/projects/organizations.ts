@@ -1,7 +1,7 @@
 import assert from "node:assert";
 import { canManageProject } from "@chalkline/common/rules/permissions";
 import type { CreateProjectRequest } from "@chalkline/common/schemas/projects";
-import { eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Database } from "../../database/connection";
 import { listUserMemberships } from "../../database/readRecords";
 import { users, type UserRow } from "../../database/schema/accounts";
@@ -21,46 +21,69 @@ export const getOrganizationOwner = async (
   return owner;
 };
 
-const findOrCreateOwnOrganization = (
+/** Throws 403 unless the user owns the organization. */
+export const renameOrganization = async (
   database: Database,
+  userId: string,
+  organizationId: string,
+  name: string,
+): Promise<void> => {
+  const { rowCount } = await database
+    .update(organizations)
+    .set({ name })
+    .where(
+      and(
+        eq(organizations.id, organizationId),
+        eq(organizations.ownerId, userId),
+      ),
+    );
+  if (rowCount === 0)
+    throw new HttpError(
+      403,
+      "forbidden",
+      `The user does not own organization ${organizationId}`,
+    );
+};
+
+const findOrCreateOwnOrganization = async (
+  transaction: Database,
   ownerId: string,
   name: string,
-): Promise<string> =>
-  database.transaction(async (transaction) => {
-    // The lock keeps two parallel first projects in one organization.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, ownerId))
-      .for("no key update");
-    const [existing] = await transaction
-      .select()
-      .from(organizations)
-      .where(eq(organizations.ownerId, ownerId))
-      .orderBy(organizations.id);
-    if (existing) return existing.id;
-    const [created] = await transaction
-      .insert(organizations)
-      .values({ ownerId, name })
-      .returning();
-    assert(created);
-    return created.id;
-  });
+): Promise<string> => {
+  // The lock keeps two parallel first projects in one organization.
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, ownerId))
+    .for("no key update");
+  const [existing] = await transaction
+    .select()
+    .from(organizations)
+    .where(eq(organizations.ownerId, ownerId))
+    .orderBy(organizations.id);
+  if (existing) return existing.id;
+  const [created] = await transaction
+    .insert(organizations)
+    .values({ ownerId, name })
+    .returning();
+  assert(created);
+  return created.id;
+};
 
 /** Returns the id of the organization in which `user` creates a project. */
 export const resolveOrganizationId = async (
-  database: Database,
+  transaction: Database,
   user: UserRow,
   { organizationId, organizationName, name }: CreateProjectRequest,
 ): Promise<string> => {
   if (!organizationId)
     return findOrCreateOwnOrganization(
-      database,
+      transaction,
       user.id,
       organizationName ?? name,
     );
 
-  const rows = await listUserMemberships(database, user.id);
+  const rows = await listUserMemberships(transaction, user.id);
   const isManager = rows.some(
     (row) =>
       row.organizationId === organizationId &&

@@ -4,7 +4,9 @@ import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
 import { library, libraryErrors } from "./library";
+import { members, membersErrors } from "./members";
 import { notes } from "./notes";
+import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
 import { stats } from "./stats";
@@ -19,7 +21,9 @@ export const english = {
   filter,
   history,
   library,
+  members,
   notes,
+  profile,
   projects,
   push,
   stats,
@@ -29,6 +33,7 @@ export const english = {
     ...authErrors,
     ...commonErrors,
     ...libraryErrors,
+    ...membersErrors,
     ...projectsErrors,
   },
 };

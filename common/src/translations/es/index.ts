@@ -5,7 +5,9 @@ import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
 import { library, libraryErrors } from "./library";
+import { members, membersErrors } from "./members";
 import { notes } from "./notes";
+import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
 import { stats } from "./stats";
@@ -20,7 +22,9 @@ export const spanish: typeof english = {
   filter,
   history,
   library,
+  members,
   notes,
+  profile,
   projects,
   push,
   stats,
@@ -30,6 +34,7 @@ export const spanish: typeof english = {
     ...authErrors,
     ...commonErrors,
     ...libraryErrors,
+    ...membersErrors,
     ...projectsErrors,
   },
 };

@@ -2,16 +2,53 @@ import type * as english from "../en/projects";
 
 export const projects: typeof english.projects = {
   empty: "Crea tu primer proyecto",
+  emptyHint: "O pide al gestor de tu proyecto que invite a {{email}}.",
+  checkInvitations: "Buscar invitaciones",
+  noInvitations: "Aún no hay invitaciones",
   newProject: "Nuevo proyecto",
+  current: "Abierto ahora",
+  showDetails: "Detalles de {{name}}",
+  title: "Proyecto",
+  settings: "Ajustes del proyecto",
+  settingsSaved: "Ajustes del proyecto guardados",
   name: "Nombre del proyecto",
   code: "Código",
+  codeHint: "Opcional. Aparece en los informes, como BA-01.",
   startDate: "Fecha de inicio",
+  startsOn: "Fecha de inicio: {{date}}",
+  timeZone: "Zona horaria",
+  timeZoneHint:
+    "Las fechas límite y los informes siguen la hora de la obra, ahora {{time}}.",
+  company: "Empresa",
+  companyName: "Nombre de la empresa",
+  companyHint: "Opcional. Los proyectos de una empresa comparten biblioteca.",
+  newCompany: "Una nueva empresa propia",
+  otherCompanyHint:
+    "El propietario de esta empresa también será gestor del proyecto.",
   openNoteCount_one: "{{count}} nota abierta",
   openNoteCount_other: "{{count, number}} notas abiertas",
+  logo: {
+    title: "Logotipo",
+    hint: "Aparece en la cabecera de cada PDF. PNG o JPEG, hasta 5 MB.",
+    fromGallery: "Galería",
+    fromFiles: "Archivos",
+    remove: "Quitar el logotipo",
+  },
+  regions: {
+    Africa: "África",
+    America: "América",
+    Antarctica: "Antártida",
+    Arctic: "Ártico",
+    Atlantic: "Atlántico",
+    Europe: "Europa",
+    Indian: "Océano Índico",
+    Pacific: "Pacífico",
+  },
 };
 
 export const projectsErrors: typeof english.projectsErrors = {
-  already_member: "Esta persona ya está en el proyecto.",
-  owner_required:
-    "El propietario de la empresa es gestor de todos sus proyectos.",
+  logo_too_large:
+    "El logotipo puede ocupar hasta 5 MB. Elige una imagen más pequeña.",
+  gallery_denied:
+    "Chalkline no puede abrir tu galería. Permítelo en Ajustes o elige un archivo.",
 };

@@ -1,5 +1,6 @@
 import { Button } from "@app/components/Button";
 import { Notice } from "@app/components/Notice";
+import { SubmitButton } from "@app/components/SubmitButton";
 import { TextField } from "@app/components/TextField";
 import { useRuntime } from "@app/context/RuntimeContext";
 import { useForm } from "@app/hooks/useForm";
@@ -17,6 +18,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { AuthLayout } from "../components/AuthLayout";
 import { CodeForm } from "../components/CodeForm";
+import { PasswordField } from "../components/PasswordField";
 
 export const SignInScreen = (): ReactNode => {
   const { t } = useTranslation();
@@ -81,20 +83,16 @@ export const SignInScreen = (): ReactNode => {
         {...form.getFieldProps("email")}
       />
       {usesPassword && (
-        <TextField
+        <PasswordField
           label={t("auth.password")}
-          secureTextEntry
           autoComplete="current-password"
-          autoCapitalize="none"
           onSubmitEditing={form.submit}
           {...form.getFieldProps("password")}
         />
       )}
-      <Notice tone="error" message={form.errorMessage} />
-      <Button
+      <SubmitButton
         label={t(usesPassword ? "auth.signIn" : "auth.sendCode")}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
+        form={form}
       />
       <Button
         mode="text"

@@ -1,24 +1,30 @@
 import type { StackScreenProps } from "@app/app/routes";
-import { Button } from "@app/components/Button";
-import { DateField } from "@app/components/DateField";
 import { FormScreen } from "@app/components/FormScreen";
-import { Notice } from "@app/components/Notice";
-import { TextField } from "@app/components/TextField";
+import { SubmitButton } from "@app/components/SubmitButton";
 import { useSession } from "@app/context/SessionContext";
 import { useDiscardGuard } from "@app/hooks/useDiscardGuard";
 import { useForm } from "@app/hooks/useForm";
+import { createProject } from "@chalkline/common/client/projects";
 import { toCalendarDate } from "@chalkline/common/format/dates";
 import { createProjectRequestSchema } from "@chalkline/common/schemas/projects";
-import { projectSchema } from "@chalkline/common/schemas/records/projects";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
+import { CompanyFields } from "../components/CompanyFields";
+import { ProjectFields } from "../components/ProjectFields";
 
 export const ProjectFormScreen = ({
   navigation,
 }: StackScreenProps<"ProjectForm">): ReactNode => {
   const { t } = useTranslation();
-  const { api, client, device } = useSession();
+  const { api, client, device, userId } = useSession();
+  const [ownOrganizationId] = useState(
+    () =>
+      client.store
+        .getState()
+        .projects?.find((project) => project.organizationOwnerId === userId)
+        ?.organizationId ?? null,
+  );
   const form = useForm({
     initialValues: {
       id: createUuid(),
@@ -26,15 +32,12 @@ export const ProjectFormScreen = ({
       code: "",
       startDate: toCalendarDate(device.getNow()),
       timeZone: device.getTimeZone(),
+      organizationId: ownOrganizationId,
+      organizationName: "",
     },
     schema: createProjectRequestSchema,
     onSubmit: async (body) => {
-      await api.request({
-        method: "POST",
-        path: "/projects",
-        body,
-        schema: projectSchema,
-      });
+      await createProject(api, body);
       await client.refresh();
       await client.openProject(body.id);
       navigation.goBack();
@@ -45,30 +48,12 @@ export const ProjectFormScreen = ({
   return (
     <FormScreen
       title={t("projects.newProject")}
-      footer={
-        <>
-          <Notice tone="error" message={form.errorMessage} />
-          <Button
-            label={t("common.save")}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t("common.save")} form={form} />}
     >
-      <TextField
-        autoFocus
-        label={t("projects.name")}
-        {...form.getFieldProps("name")}
-      />
-      <TextField
-        label={t("projects.code")}
-        autoCapitalize="characters"
-        {...form.getFieldProps("code")}
-      />
-      <DateField
-        label={t("projects.startDate")}
-        {...form.getFieldProps("startDate")}
+      <ProjectFields getFieldProps={form.getFieldProps} />
+      <CompanyFields
+        getFieldProps={form.getFieldProps}
+        ownOrganizationId={ownOrganizationId}
       />
     </FormScreen>
   );

@@ -1,46 +1,43 @@
 import { Button } from "@app/components/Button";
-import { Card } from "@app/components/Card";
 import { EmptyState } from "@app/components/EmptyState";
 import { Fab } from "@app/components/Fab";
-import { IconLabel } from "@app/components/IconLabel";
 import { Screen } from "@app/components/Screen";
 import { SkeletonList } from "@app/components/SkeletonList";
-import { useSession } from "@app/context/SessionContext";
+import { showToast } from "@app/components/Toast";
+import { useSession, useUser } from "@app/context/SessionContext";
+import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
 import { useAction } from "@app/hooks/useAction";
 import { useIsOnline, useReplica } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
-import type { ProjectSummary } from "@chalkline/common/schemas/projects";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
-import { Text } from "react-native-paper";
+import { FlatList } from "react-native";
+import { ProjectCard } from "../components/ProjectCard";
 
-const ProjectCard = ({ project }: { project: ProjectSummary }): ReactNode => {
+const NoProjects = (): ReactNode => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { client, device } = useSession();
-  const shared = useSharedStyles();
-
-  const openProject = (): void => {
-    client.openProject(project.id).catch(device.reportError);
-    navigation.navigate("Tabs", { screen: "Notes" });
-  };
+  const { client } = useSession();
+  const { email } = useUser();
+  const invitationCheck = useAction(async () => {
+    const isRefreshed = await client.refresh();
+    if (isRefreshed && client.store.getState().projects?.length === 0)
+      showToast(t("projects.noInvitations"));
+  });
 
   return (
-    <Card style={shared.listItem} onPress={openProject}>
-      <Text variant="titleMedium">{project.name}</Text>
-      <View style={shared.wrappingRow}>
-        <IconLabel
-          icon="account-hard-hat-outline"
-          label={t(`common.roles.${project.role}`)}
-        />
-        <IconLabel
-          icon="clipboard-text-outline"
-          label={t("projects.openNoteCount", { count: project.openNoteCount })}
-        />
-      </View>
-    </Card>
+    <EmptyState
+      icon="office-building-outline"
+      title={t("projects.empty")}
+      message={t("projects.emptyHint", { email })}
+    >
+      <Button
+        mode="text"
+        label={t("projects.checkInvitations")}
+        isLoading={invitationCheck.isRunning}
+        onPress={invitationCheck.run}
+      />
+    </EmptyState>
   );
 };
 
@@ -63,10 +60,7 @@ const ProjectList = (): ReactNode => {
       </EmptyState>
     );
   }
-  if (projects.length === 0)
-    return (
-      <EmptyState icon="office-building-outline" title={t("projects.empty")} />
-    );
+  if (projects.length === 0) return <NoProjects />;
   return (
     <FlatList
       data={projects}
@@ -81,8 +75,16 @@ const ProjectList = (): ReactNode => {
 export const ProjectsListScreen = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { client } = useSession();
+  useFocusEffect(
+    useCallback(() => {
+      void client.refresh();
+    }, [client]),
+  );
+
   return (
     <Screen title={t("common.tabs.projects")}>
+      <SyncBanner />
       <ProjectList />
       <Fab
         label={t("projects.newProject")}
