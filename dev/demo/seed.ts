@@ -1,71 +1,53 @@
-import sharp from "sharp";
+import { toCalendarDate } from "@chalkline/common/format/dates";
+import { subDays } from "date-fns/subDays";
 import { requireSuccess } from "../testing/http";
-import { addPhoto, createNote } from "../testing/notes";
-import { addMember, createProject, createStage } from "../testing/projects";
+import { addMember, createProject } from "../testing/projects";
 import type { ServerControl, TestUser } from "../testing/serverControl";
+import { seedDemoLibrary } from "./library";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./logins";
-import { drawSitePicture } from "./pictures";
+import { seedNotes } from "./notes";
+import { seedSchedule } from "./schedule";
 
-const PHOTO_SIZE = { width: 1200, height: 900 };
+const PROJECT_AGE_DAYS = 212;
 
-const FINDINGS = [
-  {
-    scene: "honeycombing",
-    title: "Honeycombing at the base of column C4",
-    severity: "serious",
-    location: "Basement, grid C4",
-  },
-  {
-    scene: "exposedRebar",
-    title: "Reinforcement exposed in retaining wall",
-    severity: "urgent",
-    location: "Basement, north wall",
-  },
-  {
-    scene: "dampStain",
-    title: "Damp stain under the drain pipe",
-    severity: "low",
-    location: "Plant room",
-  },
-] as const;
+const OTHER_CONTRACTORS = [
+  { email: "tomasz@chalkline.test", displayName: "Tomasz Wrona" },
+  { email: "amira@chalkline.test", displayName: "Amira Haddad" },
+];
 
 /** Fills an empty server with the demo site, through the public API. */
 export const seedDemoSite = async (server: ServerControl): Promise<void> => {
-  const createAccount = async (
-    role: keyof typeof DEMO_LOGINS,
-  ): Promise<TestUser> => {
-    const user = await server.signIn(DEMO_LOGINS[role]);
+  const createAccount = async (login: {
+    email: string;
+    displayName: string;
+  }): Promise<TestUser> => {
+    const user = await server.signIn(login);
     await requireSuccess(
       user.http.put("/me/password", { password: DEMO_PASSWORD }),
     );
     return user;
   };
-  const manager = await createAccount("manager");
-  const inspector = await createAccount("inspector");
-  const responsible = await createAccount("responsible");
+  const manager = await createAccount(DEMO_LOGINS.manager);
+  const inspector = await createAccount(DEMO_LOGINS.inspector);
+  const contractors = await Promise.all(
+    [DEMO_LOGINS.responsible, ...OTHER_CONTRACTORS].map(createAccount),
+  );
 
-  const project = await createProject(manager, {
+  const { id: projectId } = await createProject(manager, {
     name: "Harbour View Apartments",
     code: "HV-24",
     organizationName: "Northgate Construction",
+    startDate: toCalendarDate(subDays(new Date(), PROJECT_AGE_DAYS)),
   });
-  await addMember(manager, project.id, inspector, "inspector");
-  await addMember(manager, project.id, responsible, "responsible");
-  const stage = await createStage(manager, project.id, { name: "Foundations" });
+  await addMember(manager, projectId, inspector, "inspector");
+  for (const contractor of contractors)
+    await addMember(manager, projectId, contractor, "responsible");
 
-  for (const [index, { scene, ...fields }] of FINDINGS.entries()) {
-    const note = await createNote(inspector, project.id, {
-      ...fields,
-      stageId: stage.id,
-      assigneeId: responsible.id,
-    });
-    await addPhoto(
-      inspector,
-      note,
-      PHOTO_SIZE,
-      await sharp(Buffer.from(drawSitePicture(scene, PHOTO_SIZE, index)))
-        .jpeg()
-        .toBuffer(),
-    );
-  }
+  await seedNotes({
+    projectId,
+    authors: [inspector, inspector, inspector, manager],
+    contractors,
+    stages: await seedSchedule(manager, projectId),
+    libraryItems: await seedDemoLibrary(manager, projectId),
+  });
 };

@@ -1,3 +1,4 @@
+import { statsScreens } from "@app/features/Stats/routes";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { ConfirmProvider } from "@app/context/ConfirmContext";
 import { notesScreens } from "@app/features/Notes/routes";
@@ -34,6 +35,7 @@ export const AppNavigator = (): ReactNode => {
               )}
             >
               {notesScreens}
+              {statsScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -21,6 +21,7 @@ const TEXT_FIELDS = [
   "fromDate",
   "toDate",
   "shortcut",
+  "query",
 ] as const;
 const NULL_VALUE = "none";
 const HASH_PREFIX = "#notes=";

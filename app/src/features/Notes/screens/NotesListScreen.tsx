@@ -12,6 +12,7 @@ import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NoteFilterBar } from "../components/filters/NoteFilterBar";
 import { DraftCards } from "../components/list/DraftCards";
+import { ListActions } from "../components/list/ListActions";
 import { LostEditNotice } from "../components/list/LostEditNotice";
 import { NoteList } from "../components/list/NoteList";
 import { useFilteredNotes, useNoteFilter } from "../hooks/useNoteFilter";
@@ -67,7 +68,11 @@ export const NotesListScreen = (): ReactNode => {
   const notes = useFilteredNotes(useDeferredValue(filter));
 
   return (
-    <Screen title={t("common.tabs.notes")} subtitle={project.name}>
+    <Screen
+      title={t("common.tabs.notes")}
+      subtitle={project.name}
+      actions={<ListActions />}
+    >
       <SyncBanner />
       <NoteFilterBar filter={filter} onChange={setFilter} />
       <NoteList
