@@ -67,6 +67,12 @@ CREATE TABLE "devices" (
 	CONSTRAINT "devices_push_token_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "pdf_documents" (
+	"media_id" uuid PRIMARY KEY NOT NULL,
+	"document" jsonb NOT NULL,
+	"user_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"organization_id" uuid NOT NULL,
@@ -126,6 +132,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_organization_id_organizations_id
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pdf_documents" ADD CONSTRAINT "pdf_documents_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_counters" ADD CONSTRAINT "note_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -136,6 +143,7 @@ CREATE INDEX "rate_limit_attempts_key_hash_expires_at_index" ON "rate_limit_atte
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_project_id_sequence_index" ON "messages" USING btree ("project_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
+CREATE INDEX "pdf_documents_user_ids_index" ON "pdf_documents" USING gin ("user_ids");--> statement-breakpoint
 CREATE INDEX "note_versions_note_id_index" ON "note_versions" USING btree ("note_id");--> statement-breakpoint
 CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint

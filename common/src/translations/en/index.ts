@@ -1,5 +1,6 @@
 import { auth, authErrors } from "./auth";
 import { common, commonErrors, validation } from "./common";
+import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
@@ -17,6 +18,7 @@ export const english = {
   auth,
   common,
   validation,
+  documents,
   emails,
   filter,
   history,

@@ -1,6 +1,7 @@
 import type { english } from "../en";
 import { auth, authErrors } from "./auth";
 import { common, commonErrors, validation } from "./common";
+import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
 import { history } from "./history";
@@ -18,6 +19,7 @@ export const spanish: typeof english = {
   auth,
   common,
   validation,
+  documents,
   emails,
   filter,
   history,

@@ -1,0 +1,9 @@
+export const documents = {
+  preliminaryReport: "Informe preliminar",
+  page: "Página {{number}} de {{total}}",
+  recorded: "Registrada",
+  photoKinds: { finding: "Fotos", repair: "Fotos de la reparación" },
+  photoUnavailable: "Foto no disponible",
+  standards: "Normas y referencias vinculadas",
+  clause: "apartado",
+};

@@ -1,0 +1,101 @@
+import type {
+  BlockOf,
+  DocumentPhoto,
+} from "@chalkline/common/documents/blocks";
+import { getMarkupStrokes } from "@chalkline/common/photos/markup";
+import { fitSize, type Size } from "@chalkline/common/photos/size";
+import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
+import type { Column, Content } from "pdfmake/interfaces";
+import { BLOCK_GAP, COLUMN_GAP, TEXT_STYLES } from "./styles";
+import { renderText } from "./text";
+
+/** File paths by media URL. */
+export type ImagePaths = Partial<Record<string, string>>;
+
+const MAX_PHOTO_HEIGHT = 300;
+
+const renderPlaceholder = (
+  { placeholder }: DocumentPhoto,
+  { width, height }: Size,
+): Content => ({
+  table: {
+    widths: [width],
+    heights: [height],
+    body: [
+      [
+        {
+          ...renderText([{ text: placeholder }], TEXT_STYLES.caption, width),
+          alignment: "center",
+          marginTop: height / 2 - BLOCK_GAP,
+          fillColor: colors.background,
+        },
+      ],
+    ],
+  },
+  layout: "noBorders",
+});
+
+/** Draws over the photo that precedes it. */
+const renderMarkup = (
+  { annotations }: DocumentPhoto,
+  size: Size,
+): Content[] => {
+  const paths = getMarkupStrokes({ ...size, annotations }).map(
+    ({ d, stroke, strokeWidth }) =>
+      `<path d="${d}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
+  );
+  if (paths.length === 0) return [];
+  return [
+    {
+      svg: `<svg width="${size.width}" height="${size.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">${paths.join("")}</svg>`,
+      relativePosition: { x: 0, y: -size.height },
+    },
+  ];
+};
+
+const renderPhoto = (
+  photo: DocumentPhoto,
+  width: number,
+  imagePaths: ImagePaths,
+): Column => {
+  const size = fitSize(photo, {
+    width,
+    height: Math.min(width, MAX_PHOTO_HEIGHT),
+  });
+  const imagePath = photo.url && imagePaths[photo.url];
+  const picture: Content[] = imagePath
+    ? [
+        { image: imagePath, fit: [size.width, size.height] },
+        ...renderMarkup(photo, size),
+      ]
+    : [renderPlaceholder(photo, size)];
+  return {
+    width,
+    stack: [
+      ...picture,
+      {
+        ...renderText(photo.caption, TEXT_STYLES.caption, width),
+        marginTop: 4,
+      },
+    ],
+  };
+};
+
+/** Returns one node per row of photos, each with its captions. */
+export const renderPhotoRows = (
+  { photos, columnCount }: BlockOf<"photos">,
+  width: number,
+  imagePaths: ImagePaths,
+): Content[] => {
+  const columnWidth = (width - COLUMN_GAP * (columnCount - 1)) / columnCount;
+  return Array.from(
+    { length: Math.ceil(photos.length / columnCount) },
+    (_, rowIndex) => ({
+      columns: photos
+        .slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+        .map((photo) => renderPhoto(photo, columnWidth, imagePaths)),
+      columnGap: COLUMN_GAP,
+      marginBottom: BLOCK_GAP,
+    }),
+  );
+};

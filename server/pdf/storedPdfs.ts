@@ -1,0 +1,107 @@
+import { randomUUID } from "node:crypto";
+import type { BlockDocument } from "@chalkline/common/documents/blocks";
+import {
+  listNamedUserIds,
+  replaceUserName,
+} from "@chalkline/common/documents/userNames";
+import { getMediaId, getMediaUrl } from "@chalkline/common/schemas/media";
+import type { Project } from "@chalkline/common/schemas/records/projects";
+import { getTranslator } from "@chalkline/common/translations/i18n";
+import { arrayContains, eq } from "drizzle-orm";
+import type { ServerContext } from "../context";
+import { pdfDocuments } from "../database/schema/documents";
+import { media } from "../database/schema/media";
+import { renderPdf, type PdfServices } from "./renderPdf";
+
+interface PdfDetails {
+  project: Project;
+  kind: "pdf" | "report";
+  fileName: string;
+  createdBy: string;
+}
+
+/** Renders `document`, stores the PDF as media together with its blocks, and returns its URL. */
+export const storePdf = async (
+  context: ServerContext,
+  document: BlockDocument,
+  { project, ...details }: PdfDetails,
+): Promise<string> => {
+  const mediaId = randomUUID();
+  const file = await renderPdf(context, document);
+  await context.database.transaction(async (transaction) => {
+    await transaction.insert(media).values({
+      ...file,
+      ...details,
+      id: mediaId,
+      organizationId: project.organizationId,
+      projectId: project.id,
+      mimeType: "application/pdf",
+      createdAt: context.getNow(),
+    });
+    await transaction
+      .insert(pdfDocuments)
+      .values({ mediaId, document, userIds: listNamedUserIds(document) });
+  });
+  return getMediaUrl(mediaId);
+};
+
+/** Deletes a stored PDF's row, blocks and file. */
+export const deletePdf = async (
+  { database, mediaStore }: PdfServices,
+  pdfUrl: string,
+): Promise<void> => {
+  const [row] = await database
+    .delete(media)
+    .where(eq(media.id, getMediaId(pdfUrl)))
+    .returning();
+  if (row) await mediaStore.delete(row.storageKey);
+};
+
+/** Returns the storage key of the replaced file, or `null` when no PDF names the user. */
+const anonymizeNextPdf = (
+  services: PdfServices,
+  userId: string,
+): Promise<string | null> =>
+  services.database.transaction(async (transaction) => {
+    // The lock keeps two users' deletions from restoring each other's names.
+    const [row] = await transaction
+      .select({
+        mediaId: media.id,
+        storageKey: media.storageKey,
+        document: pdfDocuments.document,
+      })
+      .from(pdfDocuments)
+      .innerJoin(media, eq(media.id, pdfDocuments.mediaId))
+      .where(arrayContains(pdfDocuments.userIds, [userId]))
+      .limit(1)
+      .for("no key update");
+    if (!row) return null;
+
+    const { mediaId, document } = row;
+    replaceUserName(
+      document,
+      userId,
+      getTranslator(document.language)("common.formerMember"),
+    );
+    await transaction
+      .update(media)
+      .set(await renderPdf(services, document))
+      .where(eq(media.id, mediaId));
+    await transaction
+      .update(pdfDocuments)
+      .set({ document, userIds: listNamedUserIds(document) })
+      .where(eq(pdfDocuments.mediaId, mediaId));
+    return row.storageKey;
+  });
+
+/** Renders each stored PDF that names the user again, with "Former member", under its URL. */
+export const removeUserFromPdfs = async (
+  services: PdfServices,
+  userId: string,
+): Promise<void> => {
+  for (;;) {
+    const replacedKey = await anonymizeNextPdf(services, userId);
+    if (!replacedKey) return;
+    await services.mediaStore.delete(replacedKey);
+  }
+};

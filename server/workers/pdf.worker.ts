@@ -1,0 +1,44 @@
+import { stat } from "node:fs/promises";
+import type { BlockDocument } from "@chalkline/common/documents/blocks";
+import pdfmake from "pdfmake";
+import { createDirectoryMediaStore } from "../media/mediaStore";
+import { FONT_FAMILIES } from "../pdf/fonts";
+import { buildDefinition } from "../pdf/page";
+
+export interface PdfTask {
+  document: BlockDocument;
+  mediaDirectory: string;
+  images: { url: string; key: string }[];
+  outputKey: string;
+}
+
+const FONT_PATHS = Object.values(FONT_FAMILIES).flatMap((family) =>
+  Object.values(family),
+);
+
+pdfmake.setFonts(FONT_FAMILIES);
+pdfmake.setUrlAccessPolicy(() => false);
+
+/** Streams the PDF into the media store, and returns its size in bytes. */
+const writePdf = async ({
+  document,
+  mediaDirectory,
+  images,
+  outputKey,
+}: PdfTask): Promise<number> => {
+  const mediaStore = createDirectoryMediaStore(mediaDirectory);
+  const imagePaths = Object.fromEntries(
+    images.map(({ url, key }) => [url, mediaStore.getPath(key)]),
+  );
+  const allowedPaths = new Set([...FONT_PATHS, ...Object.values(imagePaths)]);
+  pdfmake.setLocalAccessPolicy((filePath) => allowedPaths.has(filePath));
+
+  const stream = await pdfmake
+    .createPdf(buildDefinition(document, imagePaths))
+    .getStream();
+  stream.end();
+  await mediaStore.write(outputKey, stream as AsyncIterable<Uint8Array>);
+  return (await stat(mediaStore.getPath(outputKey))).size;
+};
+
+export default writePdf;
