@@ -1,6 +1,8 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, type SQL } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { messages } from "../database/schema/chat";
+
+const PAGE_SIZE = 200;
 
 /** Serializes to the message that clients receive. */
 export type StoredMessage = Omit<
@@ -19,4 +21,22 @@ export const findMessage = async (
     .from(messages)
     .where(eq(messages.id, id));
   return message;
+};
+
+/** Returns the first messages that meet `condition` and follow the sequence `after`. */
+export const readMessagePage = async (
+  database: Database,
+  condition: SQL,
+  after: number,
+): Promise<{ messages: StoredMessage[]; hasMore: boolean }> => {
+  const rows = await database
+    .select(MESSAGE_COLUMNS)
+    .from(messages)
+    .where(and(condition, gt(messages.sequence, after)))
+    .orderBy(messages.sequence)
+    .limit(PAGE_SIZE + 1);
+  return {
+    messages: rows.slice(0, PAGE_SIZE),
+    hasMore: rows.length > PAGE_SIZE,
+  };
 };

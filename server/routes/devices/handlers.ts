@@ -1,5 +1,5 @@
 import { deviceRequestSchema } from "@chalkline/common/schemas/push";
-import { eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { devices } from "../../database/schema/devices";
 import { getCaller } from "../auth/middleware";
@@ -20,7 +20,12 @@ export const createDeviceHandlers = ({
       if (device.pushToken)
         await transaction
           .delete(devices)
-          .where(eq(devices.pushToken, device.pushToken));
+          .where(
+            and(
+              eq(devices.pushToken, device.pushToken),
+              ne(devices.sessionId, device.sessionId),
+            ),
+          );
       await transaction
         .insert(devices)
         .values(device)

@@ -1,3 +1,29 @@
+CREATE TABLE `message_cursors` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`sequence` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`chat_id` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`author_id` text NOT NULL,
+	`text` text NOT NULL,
+	`pdf_url` text,
+	`pdf_name` text,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `messages_thread_index` ON `messages` (`chat_id`,`sequence`);--> statement-breakpoint
+CREATE TABLE `read_markers` (
+	`project_id` text NOT NULL,
+	`chat_id` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`confirmed_sequence` integer NOT NULL,
+	PRIMARY KEY(`project_id`, `chat_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `cached_photos` (
 	`path` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -1,4 +1,12 @@
+import { messageCursors, messages, readMarkers } from "./chat";
 import { cachedPhotos, cursors, records } from "./replica";
 
 /** The tables whose rows are deleted when the user loses a project or signs out. */
-export const PROJECT_TABLES = [records, cursors, cachedPhotos];
+export const PROJECT_TABLES = [
+  records,
+  cursors,
+  cachedPhotos,
+  messages,
+  messageCursors,
+  readMarkers,
+];

@@ -21,6 +21,8 @@ export const sendMessage = (
     };
     const timer = setTimeout(() => {
       rejectAsUnsent("timeout");
+      // A half-open socket would swallow every retry too.
+      socket.connect();
     }, REQUEST_TIMEOUT_MS);
     cleanups.push(
       () => {

@@ -1,4 +1,5 @@
 import { auth, authErrors } from "./auth";
+import { chat, chatErrors } from "./chat";
 import { common, commonErrors, validation } from "./common";
 import { documents } from "./documents";
 import { emails } from "./emails";
@@ -7,6 +8,7 @@ import { history } from "./history";
 import { library, libraryErrors } from "./library";
 import { members, membersErrors } from "./members";
 import { notes } from "./notes";
+import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
@@ -16,6 +18,7 @@ import { web } from "./web";
 
 export const english = {
   auth,
+  chat,
   common,
   validation,
   documents,
@@ -25,6 +28,7 @@ export const english = {
   library,
   members,
   notes,
+  notifications,
   profile,
   projects,
   push,
@@ -33,6 +37,7 @@ export const english = {
   web,
   errors: {
     ...authErrors,
+    ...chatErrors,
     ...commonErrors,
     ...libraryErrors,
     ...membersErrors,

@@ -1,5 +1,6 @@
 import type { english } from "../en";
 import { auth, authErrors } from "./auth";
+import { chat, chatErrors } from "./chat";
 import { common, commonErrors, validation } from "./common";
 import { documents } from "./documents";
 import { emails } from "./emails";
@@ -8,6 +9,7 @@ import { history } from "./history";
 import { library, libraryErrors } from "./library";
 import { members, membersErrors } from "./members";
 import { notes } from "./notes";
+import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
@@ -17,6 +19,7 @@ import { web } from "./web";
 
 export const spanish: typeof english = {
   auth,
+  chat,
   common,
   validation,
   documents,
@@ -26,6 +29,7 @@ export const spanish: typeof english = {
   library,
   members,
   notes,
+  notifications,
   profile,
   projects,
   push,
@@ -34,6 +38,7 @@ export const spanish: typeof english = {
   web,
   errors: {
     ...authErrors,
+    ...chatErrors,
     ...commonErrors,
     ...libraryErrors,
     ...membersErrors,
