@@ -22,14 +22,7 @@ const defineBoundary = (workspace, forbiddenImports = []) => ({
 });
 
 export default defineConfig(
-  globalIgnores([
-    "**/dist",
-    "**/.expo",
-    "dev/.data",
-    ".ci/.tools",
-    "app/android",
-    "app/ios",
-  ]),
+  globalIgnores(["**/dist", "**/.expo", "dev/.data", "app/android", "app/ios"]),
   js.configs.recommended,
   typescriptEslint.configs.recommended,
   {

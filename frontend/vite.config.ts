@@ -4,5 +4,6 @@ import { defineConfig } from "vite";
 export default defineConfig({
   base: "/workspace/",
   plugins: [react()],
+  build: { sourcemap: true },
   resolve: { tsconfigPaths: true },
 });

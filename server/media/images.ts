@@ -1,17 +1,13 @@
 import { MAX_PHOTO_EDGE_PX } from "@chalkline/common/schemas/limits";
 import {
   MEDIA_VARIANTS,
-  type MediaVariant,
+  VARIANT_EDGES_PX,
 } from "@chalkline/common/schemas/media";
 import sharp, { type Sharp } from "sharp";
 import { HttpError } from "../routes/errors";
 import { getVariantKey } from "./mediaRows";
 import type { MediaStore } from "./mediaStore";
 
-const VARIANT_EDGES_PX: Record<MediaVariant, number> = {
-  thumbnail: 320,
-  print: 800,
-};
 const VARIANT_JPEG_QUALITY = 70;
 const LOGO_EDGE_PX = 600;
 const MAX_LOGO_INPUT_PIXELS = 50_000_000;

@@ -4,6 +4,10 @@ import type { Readable } from "node:stream";
 
 /** Storage for media bytes, shared by all server processes. */
 export interface MediaStore {
+  /** A worker thread opens the same store from this. */
+  rootDirectory: string;
+  /** For libraries that read files themselves. */
+  getPath: (key: string) => string;
   /** Resolves when the bytes are durable; leaves nothing behind on failure. */
   write: (
     key: string,
@@ -25,6 +29,8 @@ export const createDirectoryMediaStore = (
     rm(getPath(key), { force: true });
 
   return {
+    rootDirectory,
+    getPath,
     write: async (key, content) => {
       await mkdir(path.dirname(getPath(key)), { recursive: true, mode: 0o700 });
       try {

@@ -1,3 +1,4 @@
+import { startCredentialCleanupWorker } from "./expiredCredentials";
 import type { ServerContext } from "../context";
 import { startPushWorkers } from "../push/workers";
 import { startInvitationWorker } from "./invitations";
@@ -8,4 +9,5 @@ export const startJobWorkers = async (
   // First, since the other workers enqueue pushes.
   await startPushWorkers(context);
   await startInvitationWorker(context);
+  await startCredentialCleanupWorker(context);
 };

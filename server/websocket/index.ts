@@ -12,6 +12,7 @@ import {
   SESSION_REVOKED_TOPIC,
 } from "../routes/auth/sessions";
 import { describeClientError, HttpError } from "../routes/errors";
+import { USER_UPDATED_TOPIC } from "../routes/me/users";
 import { broadcastRecords } from "./broadcastRecords";
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -61,6 +62,9 @@ export const acceptSockets = (
   );
   events.subscribe(SESSION_REVOKED_TOPIC, ({ sessionId }) => {
     sockets.closeSession(sessionId);
+  });
+  events.subscribe(USER_UPDATED_TOPIC, ({ userId }) => {
+    sockets.sendToUsers([userId], "user:updated", {});
   });
   events.onReconnect(sockets.disconnectAll);
 };

@@ -1,3 +1,5 @@
+import { activeProjectScreens } from "@app/features/Projects/routes";
+import { profileScreens } from "@app/features/Profile/routes";
 import { statsScreens } from "@app/features/Stats/routes";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { ConfirmProvider } from "@app/context/ConfirmContext";
@@ -29,6 +31,7 @@ export const AppNavigator = (): ReactNode => {
             <Stack.Screen name="Tabs" component={Tabs} />
             {projectsScreens}
             {syncScreens}
+            {profileScreens}
             <Stack.Group
               screenLayout={({ children }) => (
                 <ProjectGate>{children}</ProjectGate>
@@ -36,6 +39,7 @@ export const AppNavigator = (): ReactNode => {
             >
               {notesScreens}
               {statsScreens}
+              {activeProjectScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -1,3 +1,4 @@
+import { useProfileSync } from "@app/features/Profile/hooks/useProfileSync";
 import { useDraftRecovery } from "@app/features/Notes/hooks/useDraftRecovery";
 import { usePhotoPrefetch } from "@app/features/Notes/hooks/usePhotoPrefetch";
 import { useAutomaticSync } from "@app/features/Sync/hooks/useAutomaticSync";
@@ -7,5 +8,6 @@ export const SessionEffects = (): null => {
   useAutomaticSync();
   useDraftRecovery();
   usePhotoPrefetch();
+  useProfileSync();
   return null;
 };

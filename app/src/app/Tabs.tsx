@@ -1,6 +1,7 @@
 import { ProjectGate } from "@app/components/ProjectGate";
 import { useScreenStyles } from "@app/components/styles/useScreenStyles";
 import { NotesListScreen } from "@app/features/Notes/screens/NotesListScreen";
+import { ProfileScreen } from "@app/features/Profile/screens/ProfileScreen";
 import { ProjectsListScreen } from "@app/features/Projects/screens/ProjectsListScreen";
 import { useReplica } from "@app/hooks/useReplica";
 import { useColors } from "@app/theme/themes";
@@ -65,6 +66,11 @@ export const Tabs = (): ReactNode => {
           options={getTabOptions(t("common.tabs.notes"), "clipboard-text")}
         />
       </Tab.Group>
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={getTabOptions(t("common.tabs.profile"), "account-circle")}
+      />
     </Tab.Navigator>
   );
 };

@@ -13,3 +13,4 @@ import "@formatjs/intl-datetimeformat/polyfill-force.js";
 import "@formatjs/intl-datetimeformat/locale-data/en.js";
 import "@formatjs/intl-datetimeformat/locale-data/es.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";
+import "@formatjs/intl-supportedvaluesof/polyfill-force.js";

@@ -72,3 +72,6 @@ export const fillField = async (label: string, text: string) => {
     text,
   );
 };
+
+export const waitForSync = (phone: TestPhone) =>
+  waitFor(() => expect(phone.client.outbox.getEntries()).toEqual([]));

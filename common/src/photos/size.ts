@@ -17,12 +17,15 @@ export const fitSize = (size: Size, bounds: Size): Size => {
   };
 };
 
-/** Limits the long edge to MAX_PHOTO_EDGE_PX; a smaller photo keeps its size. */
-export const getDownscaledSize = ({ width, height }: Size): Size =>
+/** Limits the long edge to `maxEdgePx`; a smaller photo keeps its size. */
+export const getDownscaledSize = (
+  { width, height }: Size,
+  maxEdgePx = MAX_PHOTO_EDGE_PX,
+): Size =>
   fitSize(
     { width, height },
     {
-      width: Math.min(width, MAX_PHOTO_EDGE_PX),
-      height: Math.min(height, MAX_PHOTO_EDGE_PX),
+      width: Math.min(width, maxEdgePx),
+      height: Math.min(height, maxEdgePx),
     },
   );

@@ -8,6 +8,11 @@ export type MediaKind = (typeof MEDIA_KINDS)[number];
 export const MEDIA_VARIANTS = ["thumbnail", "print"] as const;
 export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
+export const VARIANT_EDGES_PX: Record<MediaVariant, number> = {
+  thumbnail: 320,
+  print: 800,
+};
+
 export const uploadFieldsSchema = z.object({
   id: idSchema,
   projectId: idSchema,

@@ -10,6 +10,7 @@ import {
   createReplicaClient,
   type ReplicaClient,
 } from "@chalkline/common/client/replicaClient";
+import { watchProfile } from "@chalkline/common/client/watchProfile";
 import { userSchema, type User } from "@chalkline/common/schemas/account";
 import axios from "axios";
 import { z } from "zod";
@@ -68,6 +69,7 @@ const startSession = (user: User): void => {
     createSocket: (url) => new WebSocket(url),
     onError: reportError,
   });
+  watchProfile(api, client, setSessionUser);
   client.socket.connect();
   void client.refresh();
   setLanguage(user.language);
