@@ -60,6 +60,10 @@ export const buildAssigneeChart = (context: ChartContext): Chart => {
       return {
         key: group.assigneeId ?? "none",
         label,
+        alert:
+          group.overdue.length > 0
+            ? t("stats.overdueCount", { count: group.overdue.length })
+            : undefined,
         total: createMark(label, group.notes, {
           ...OPEN_CRITERIA,
           assigneeIds,

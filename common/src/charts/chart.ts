@@ -40,6 +40,8 @@ export interface ChartRow {
   total: Mark;
   /** One per series of the chart; a single one if the chart has no series. */
   segments: Segment[];
+  /** Shown beside the label, such as "3 overdue". */
+  alert?: string;
   drillDown?: ViewOption;
 }
 

@@ -23,8 +23,13 @@ export interface Fill {
   texture: keyof typeof TEXTURE_PATHS;
 }
 
-/** Returns the id of the SVG pattern that draws `fill`. */
-export const getFillId = ({ color, texture }: Fill): string =>
-  `${texture}-${color.slice(1)}`;
+/**
+ * Returns the id of the SVG pattern that draws `fill`.
+ *
+ * @param scope - Keeps ids apart on a web page, where all SVG elements share them.
+ */
+export const getFillId = ({ color, texture }: Fill, scope = ""): string =>
+  `${scope}${texture}-${color.slice(1)}`;
 
-export const getFillUrl = (fill: Fill): string => `url(#${getFillId(fill)})`;
+export const getFillUrl = (fill: Fill, scope?: string): string =>
+  `url(#${getFillId(fill, scope)})`;

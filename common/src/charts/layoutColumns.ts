@@ -33,16 +33,15 @@ interface Label {
   textAnchor: "middle" | "end";
 }
 
-export interface Column {
+interface Column {
   row: ChartRow;
-  /** The index of `row` in the chart. */
-  index: number;
+
   /** The column's full-height share of the plot. */
   slot: Box;
   blocks: { segment: Segment; box: Box }[];
 }
 
-export interface ColumnLayout {
+interface ColumnLayout {
   columns: Column[];
   /** An SVG path of the horizontal grid lines. */
   gridPath: string;
@@ -149,7 +148,7 @@ export const layoutColumns = (
       const slotLeft = plotLeft + pageOffset * slotWidth;
       return {
         row,
-        index: startIndex + pageOffset,
+
         slot: { x: slotLeft, y: 0, width: slotWidth, height: plotBottom },
         blocks: stackSegments(row).map(({ segment, offset }) => {
           const y = scale(toValue(offset + segment.count));

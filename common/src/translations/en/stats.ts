@@ -21,7 +21,10 @@ export const stats = {
     resolvedCount_other: "Over {{count, number}} resolved or closed",
   },
   charts: {
-    severity: { title: "By severity", description: "How grave the notes are" },
+    severity: {
+      title: "By severity",
+      description: "How much each note matters",
+    },
     status: { title: "By status", description: "Where the notes stand now" },
     stage: {
       title: "By stage",
@@ -55,6 +58,8 @@ export const stats = {
   unit_other: "notes",
   total: "Total",
   notes: "Notes",
+  overdueCount_one: "{{count}} overdue",
+  overdueCount_other: "{{count, number}} overdue",
   notOverdue: "Not overdue",
   age: {
     label: "Age",
@@ -88,7 +93,9 @@ export const stats = {
     title: "Dashboard",
     viewNotes_one: "View {{count}} note",
     viewNotes_other: "View {{count, number}} notes",
-    openMark: "View notes: {{mark}}",
+    openMark: "View these notes",
+    shownRows: "Showing {{count}} of {{total}}",
+    unfilterHint: "Click to remove this filter",
     filterHint: "Click to filter the dashboard",
     downloadPng: "Download as PNG",
     figuresCsv: "Figures CSV",
@@ -97,6 +104,7 @@ export const stats = {
   },
   csv: {
     figures: "Figures",
+    notes: "Notes",
     chart: "Chart",
     group: "Group",
     series: "Series",

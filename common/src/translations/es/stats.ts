@@ -68,6 +68,8 @@ export const stats = {
   unit_other: "notas",
   total: "Total",
   notes: "Notas",
+  overdueCount_one: "{{count}} vencida",
+  overdueCount_other: "{{count, number}} vencidas",
   notOverdue: "Sin vencer",
   age: {
     label: "Antigüedad",
@@ -105,7 +107,9 @@ export const stats = {
     title: "Panel",
     viewNotes_one: "Ver {{count}} nota",
     viewNotes_other: "Ver {{count, number}} notas",
-    openMark: "Ver notas: {{mark}}",
+    openMark: "Ver estas notas",
+    shownRows: "Se muestran {{count}} de {{total}}",
+    unfilterHint: "Haz clic para quitar este filtro",
     filterHint: "Haz clic para filtrar el panel",
     downloadPng: "Descargar como PNG",
     figuresCsv: "CSV de cifras",
@@ -114,6 +118,7 @@ export const stats = {
   },
   csv: {
     figures: "Cifras",
+    notes: "Notas",
     chart: "Gráfico",
     group: "Grupo",
     series: "Serie",

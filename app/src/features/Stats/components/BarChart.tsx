@@ -26,9 +26,16 @@ const Bar = ({ chart, row }: { chart: Chart; row: ChartRow }): ReactNode => {
   return (
     <MarkButton mark={row.total} style={styles.barRow}>
       <View style={shared.row}>
-        <Text variant="bodyMedium" numberOfLines={2} style={shared.fill}>
-          {row.label}
-        </Text>
+        <View style={shared.fill}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {row.label}
+          </Text>
+          {row.alert && (
+            <Text variant="bodySmall" style={shared.errorText}>
+              {row.alert}
+            </Text>
+          )}
+        </View>
         <MarkFigures mark={row.total} />
       </View>
       <View style={styles.bar}>

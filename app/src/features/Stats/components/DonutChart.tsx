@@ -22,24 +22,26 @@ export const DonutChart = ({ chart }: { chart: Chart }): ReactNode => {
   const styles = useStatsStyles();
   const shared = useSharedStyles();
   const openMark = useOpenMark();
-  const segments = chart.rows.flatMap((row) => row.segments);
-  const { viewBox, slices } = layoutDonut(segments, DIAMETER);
+  const { viewBox, slices } = layoutDonut(chart, DIAMETER);
 
   return (
     <View style={shared.row}>
       <View aria-hidden style={styles.donut}>
         <Svg width={DIAMETER} height={DIAMETER} viewBox={viewBox}>
-          <Textures fills={segments.map(({ series }) => series)} />
-          {slices.map(({ segment, path }) => (
-            <Path
-              key={segment.series.key}
-              d={path}
-              fill={getFillUrl(segment.series)}
-              onPress={() => {
-                openMark(segment);
-              }}
-            />
-          ))}
+          <Textures fills={slices.map(({ series }) => series)} />
+          {slices.map(
+            ({ row, series, path }) =>
+              path && (
+                <Path
+                  key={row.key}
+                  d={path}
+                  fill={getFillUrl(series)}
+                  onPress={() => {
+                    openMark(row.total);
+                  }}
+                />
+              ),
+          )}
         </Svg>
         <View style={styles.donutCenter}>
           <Text variant="titleLarge" maxFontSizeMultiplier={1.2}>
@@ -55,17 +57,13 @@ export const DonutChart = ({ chart }: { chart: Chart }): ReactNode => {
         </View>
       </View>
       <View style={shared.fill}>
-        {segments.map((segment) => (
-          <MarkButton
-            key={segment.series.key}
-            mark={segment}
-            style={shared.row}
-          >
-            <Swatch fill={segment.series} />
+        {slices.map(({ row, series }) => (
+          <MarkButton key={row.key} mark={row.total} style={shared.row}>
+            <Swatch fill={series} />
             <View style={shared.fill}>
-              <Text variant="bodyMedium">{segment.label}</Text>
+              <Text variant="bodyMedium">{row.label}</Text>
               <View style={shared.wrappingRow}>
-                <MarkFigures mark={segment} />
+                <MarkFigures mark={row.total} />
               </View>
             </View>
           </MarkButton>
