@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { fileURLToPath } from "node:url";
 import { DATABASE_URL, ensureDevDatabase, runQuery } from "./database";
+import { startEchoMember } from "./demo/echoMember";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./demo/logins";
 import { seedDemoSite } from "./demo/seed";
 import { startPreviewProxy } from "./preview/startPreviewProxy";
@@ -65,6 +66,13 @@ if ((await runQuery(DATABASE_URL, "select from users limit 1")).length === 0) {
   await seedDemoSite(createServerControl(serverUrl));
   isSeeding = false;
 }
+
+await startEchoMember(serverUrl, {
+  email: DEMO_LOGINS.responsible.email,
+  password: DEMO_PASSWORD,
+}).catch((error: unknown) => {
+  console.warn(`Chat messages will not be echoed: ${String(error)}`);
+});
 
 await startPreviewProxy({
   port: previewPort,

@@ -1,3 +1,4 @@
+import { createChatsRouter } from "./chats";
 import { createDevicesRouter } from "./devices";
 import { createScheduleRouter } from "./schedule";
 import { createLibraryRouter } from "./library";
@@ -23,6 +24,7 @@ const SIGNED_IN_ROUTER_FACTORIES = [
   createLibraryRouter,
   createScheduleRouter,
   createDevicesRouter,
+  createChatsRouter,
 ];
 
 export const createApiRouter = (context: ServerContext): Router =>

@@ -1,3 +1,4 @@
+import { serveChat } from "../chat/serveChat";
 import {
   STATUS_CODES,
   type IncomingMessage,
@@ -67,4 +68,5 @@ export const acceptSockets = (
     sockets.sendToUsers([userId], "user:updated", {});
   });
   events.onReconnect(sockets.disconnectAll);
+  serveChat(context);
 };

@@ -1,3 +1,4 @@
+import { chatScreens } from "@app/features/Chat/routes";
 import { activeProjectScreens } from "@app/features/Projects/routes";
 import { profileScreens } from "@app/features/Profile/routes";
 import { statsScreens } from "@app/features/Stats/routes";
@@ -40,6 +41,7 @@ export const AppNavigator = (): ReactNode => {
               {notesScreens}
               {statsScreens}
               {activeProjectScreens}
+              {chatScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

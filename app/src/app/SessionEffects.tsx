@@ -1,3 +1,6 @@
+import { useNotificationTaps } from "@app/features/Notifications/hooks/useNotificationTaps";
+import { useDeviceRegistration } from "@app/features/Notifications/hooks/useNotificationPermission";
+import { useChatSync } from "@app/features/Chat/hooks/useChat";
 import { useProfileSync } from "@app/features/Profile/hooks/useProfileSync";
 import { useDraftRecovery } from "@app/features/Notes/hooks/useDraftRecovery";
 import { usePhotoPrefetch } from "@app/features/Notes/hooks/usePhotoPrefetch";
@@ -9,5 +12,8 @@ export const SessionEffects = (): null => {
   useDraftRecovery();
   usePhotoPrefetch();
   useProfileSync();
+  useChatSync();
+  useDeviceRegistration();
+  useNotificationTaps();
   return null;
 };

@@ -1,3 +1,4 @@
+import { TransientError } from "@chalkline/common/client/errors";
 import type { DeviceServices } from "@app/device/services";
 import { createLocalDatabase } from "@app/storage/database";
 import { MEDIA_DIRECTORY } from "@app/storage/paths";
@@ -75,12 +76,43 @@ export const createAppRuntime = (device: DeviceServices): AppRuntime => {
     sessionLock.runExclusive(async () => {
       if (!session || session !== store.getState().session) return;
       await session.client.stop();
-      await tokenStore.deleteToken();
+      if (isSessionExpired) await tokenStore.deleteToken();
       store.setState({ session: null, isSessionExpired });
+      await user.set(null);
       await deleteServerCopies();
       await device.notifications.setScheduled([]);
-      await user.set(null);
     });
+
+  /** Resolves with whether the server has ended the token's session. */
+  const revokeToken = (token: string): Promise<boolean> =>
+    createJsonApi(token)
+      .request({
+        method: "POST",
+        path: "/auth/logout",
+        schema: emptyResponseSchema,
+      })
+      .then(
+        () => true,
+        (error: unknown) =>
+          error instanceof TransientError && error.code === "unauthorized",
+      );
+
+  /**
+   * A token without a user is left from a sign-out. It is kept until the server
+   * confirms, since until then the phone still gets that account's pushes.
+   */
+  const completeSignOut = async (): Promise<boolean> => {
+    const token = await sessionLock.runExclusive(() =>
+      user.store.getState() ? null : tokenStore.getToken(),
+    );
+    if (!token) return true;
+    if (!(await revokeToken(token))) return false;
+    await sessionLock.runExclusive(async () => {
+      if ((await tokenStore.getToken()) === token)
+        await tokenStore.deleteToken();
+    });
+    return true;
+  };
 
   const startSession = async (token: string, userId: string): Promise<void> => {
     let session: AppSession | null = null;
@@ -107,6 +139,11 @@ export const createAppRuntime = (device: DeviceServices): AppRuntime => {
       const userId = user.store.getState()?.id;
       if (token && userId) await startSession(token, userId);
       store.setState({ isStarted: true });
+
+      const retrySignOut = (): void =>
+        void completeSignOut().catch(device.reportError);
+      retrySignOut();
+      device.onConnectionChange(retrySignOut);
     });
 
   return {
@@ -122,27 +159,21 @@ export const createAppRuntime = (device: DeviceServices): AppRuntime => {
         await session?.client.stop();
         // A sign-out that was cut short may have left another account's records.
         if (session?.userId !== signedInUser.id) await deleteServerCopies();
+        const leftoverToken = session ? null : await tokenStore.getToken();
+        if (leftoverToken && leftoverToken !== token)
+          void revokeToken(leftoverToken);
         await tokenStore.deleteToken();
         await user.set(signedInUser);
         await tokenStore.setToken(token);
         await startSession(token, signedInUser.id);
       }),
     signOut: async () => {
-      const token = await tokenStore.getToken();
       await endSession(store.getState().session, false);
-      if (!token) return;
-      // Offline, the token is only forgotten; the server expires it when unused.
-      createJsonApi(token)
-        .request({
-          method: "POST",
-          path: "/auth/logout",
-          schema: emptyResponseSchema,
-        })
-        .catch(() => undefined);
+      await completeSignOut();
     },
     syncInBackground: async () => {
       await start();
-      return store.getState().session?.client.syncNow() ?? true;
+      return store.getState().session?.client.syncNow() ?? completeSignOut();
     },
   };
 };

@@ -1,3 +1,4 @@
+import { OpenChatButton } from "@app/features/Chat/components/OpenChatButton";
 import type { StackScreenProps } from "@app/app/routes";
 import { Button } from "@app/components/Button";
 import { IconButton } from "@app/components/IconButton";
@@ -166,6 +167,7 @@ const NoteDetail = ({ note }: { note: Note }): ReactNode => {
         )}
         <NotePhotos noteId={note.id} />
         <NoteFacts note={note} />
+        <OpenChatButton noteId={note.id} />
         <NoteHistory note={note} />
       </ScrollView>
     </Screen>

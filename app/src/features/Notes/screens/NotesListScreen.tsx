@@ -1,3 +1,4 @@
+import { PermissionPrompt } from "@app/features/Notifications/components/PermissionPrompt";
 import { Button } from "@app/components/Button";
 import { EmptyState } from "@app/components/EmptyState";
 import { Fab } from "@app/components/Fab";
@@ -79,6 +80,7 @@ export const NotesListScreen = (): ReactNode => {
         notes={notes}
         header={
           <>
+            <PermissionPrompt />
             <LostEditNotice />
             <DraftCards />
           </>

@@ -1,3 +1,4 @@
+import { ProjectChatButton } from "@app/features/Chat/components/ProjectChatButton";
 import { IconButton } from "@app/components/IconButton";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
@@ -16,6 +17,7 @@ export const ListActions = (): ReactNode => {
           navigation.navigate("Stats");
         }}
       />
+      <ProjectChatButton />
     </>
   );
 };

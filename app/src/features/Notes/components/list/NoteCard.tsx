@@ -1,3 +1,4 @@
+import { UnreadMark } from "@app/features/Chat/components/UnreadMark";
 import { IconLabel } from "@app/components/IconLabel";
 import { NoteFailureNotice } from "@app/features/Sync/components/FailureNotice";
 import { useLanguage } from "@app/hooks/useLanguage";
@@ -43,16 +44,18 @@ export const NoteCard = memo(function NoteCard({
         photo={photo}
         syncState={syncState}
         detail={
-          note.dueDate &&
-          isOverdue(note, today) && (
-            <IconLabel
-              icon="clock-alert-outline"
-              color={colors.error}
-              label={t("notes.detail.overdue", {
-                date: formatDate(note.dueDate, language),
-              })}
-            />
-          )
+          <>
+            {note.dueDate && isOverdue(note, today) && (
+              <IconLabel
+                icon="clock-alert-outline"
+                color={colors.error}
+                label={t("notes.detail.overdue", {
+                  date: formatDate(note.dueDate, language),
+                })}
+              />
+            )}
+            <UnreadMark noteId={note.id} />
+          </>
         }
         labels={<NoteLabels note={note} />}
         onPress={() => {
