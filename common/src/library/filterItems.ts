@@ -1,3 +1,4 @@
+import type { RecordReader } from "../records/recordIndex";
 import { createTagMatcher, deduplicateTags } from "../rules/stageTags";
 import type { LibraryScope } from "../schemas/library";
 import {
@@ -49,3 +50,7 @@ export const getKindWithItems = (
   [preferredKind, ...LIBRARY_KINDS].find(
     (kind) => itemsByKind[kind].length > 0,
   ) ?? preferredKind;
+
+/** Returns the deleted items, the most recently deleted first. */
+export const listDeletedItems = (records: RecordReader): LibraryItem[] =>
+  [...records.getDeleted("libraryItems")].sort((a, b) => b.version - a.version);

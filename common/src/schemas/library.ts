@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LANGUAGES } from "./account";
 import { createNullableTextSchema, createTextSchema, idSchema } from "./fields";
 import { MAX_STAGE_NAME_LENGTH } from "./limits";
 import { mediaUrlSchema } from "./media";
@@ -35,3 +36,7 @@ export const libraryItemInputSchema = z.object({
   baseVersion: z.int().min(0).nullish(),
 });
 export type LibraryItemInput = z.infer<typeof libraryItemInputSchema>;
+
+export const starterTemplatesRequestSchema = z.object({
+  language: z.enum(LANGUAGES),
+});

@@ -1,8 +1,8 @@
 import { normalizeText } from "./normalizeText";
 import { splitWords, WORD_PATTERN } from "./splitWords";
 
-const EXCERPT_LENGTH = 160;
-const LEADING_WORD_COUNT = 3;
+const EXCERPT_LENGTH = 85;
+const EXCERPT_LEADING_WORD_COUNT = 3;
 
 export interface TextSegment {
   text: string;
@@ -31,7 +31,7 @@ export const highlightWords = (
 };
 
 /** Returns the position, counted in words, of the first match in `text`; -1 for none. */
-export const findMatchIndex = (
+const findMatchIndex = (
   text: string,
   matchedWords: ReadonlySet<string>,
 ): number =>
@@ -48,18 +48,33 @@ const getWordOffset = (text: string, wordIndex: number): number => {
   return 0;
 };
 
-/** Returns one line of `text` that starts just before its first match, or else at its start. */
+/** Cuts a `text` longer than `maxLength` to a part that starts `leadingWordCount` words before its first match. */
+export const shortenText = (
+  text: string,
+  matchedWords: ReadonlySet<string>,
+  {
+    maxLength,
+    leadingWordCount,
+  }: { maxLength: number; leadingWordCount: number },
+): string => {
+  if (text.length <= maxLength) return text;
+  const firstWordIndex = findMatchIndex(text, matchedWords) - leadingWordCount;
+  const start = firstWordIndex > 0 ? getWordOffset(text, firstWordIndex) : 0;
+  const end = start + maxLength;
+  const part = text.slice(start, end);
+  return (
+    (start > 0 ? "…" : "") +
+    (end < text.length ? `${part.replace(/\s\S*$/, "")}…` : part)
+  );
+};
+
+/** Returns about two lines of `text`, from just before its first match or else from its start. */
 export const getExcerpt = (
   text: string,
   matchedWords: ReadonlySet<string>,
-): string => {
-  const firstWordIndex =
-    findMatchIndex(text, matchedWords) - LEADING_WORD_COUNT;
-  const start = firstWordIndex > 0 ? getWordOffset(text, firstWordIndex) : 0;
-  const end = start + EXCERPT_LENGTH;
-  const line = text.slice(start, end).replace(/\s+/g, " ");
-  return (
-    (start > 0 ? "…" : "") +
-    (end < text.length ? `${line.replace(/ \S*$/, "")}…` : line)
-  );
-};
+  maxLength = EXCERPT_LENGTH,
+): string =>
+  shortenText(text, matchedWords, {
+    maxLength,
+    leadingWordCount: EXCERPT_LEADING_WORD_COUNT,
+  }).replace(/\s+/g, " ");

@@ -49,8 +49,7 @@ export const library = {
     showFullText: "Show the full text",
     citingNotes: "Notes that cite it",
     notCited: "No note in this project cites it yet.",
-    showNotes_one: "Show {{count, number}} note",
-    showNotes_other: "Show all {{count, number}} notes",
+    showNotes: "Show all {{count, number}} notes",
     duplicate: "Duplicate",
   },
   sharing: {

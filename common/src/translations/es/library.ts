@@ -47,8 +47,7 @@ export const library: typeof english.library = {
     showFullText: "Ver el texto completo",
     citingNotes: "Notas que lo citan",
     notCited: "Ninguna nota de este proyecto lo cita todavía.",
-    showNotes_one: "Ver {{count, number}} nota",
-    showNotes_other: "Ver las {{count, number}} notas",
+    showNotes: "Ver las {{count, number}} notas",
     duplicate: "Duplicar",
   },
   sharing: {
