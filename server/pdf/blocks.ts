@@ -1,11 +1,14 @@
 import type { Block, BlockOf } from "@chalkline/common/documents/blocks";
 import type { Content } from "pdfmake/interfaces";
 import { renderPhotoRows, type ImagePaths } from "./photos";
-import { BLOCK_GAP, TEXT_STYLES } from "./styles";
+import {
+  BLOCK_GAP,
+  HEADING_TOP_MARGINS,
+  TEXT_STYLES,
+} from "@chalkline/common/documents/styles";
 import { renderFacts, renderTable } from "./tables";
 import { renderText } from "./text";
 
-const HEADING_TOP_MARGINS = { 1: 0, 2: 16, 3: 14, 4: 6 };
 const MAX_LIST_INDENT = 28;
 const MIN_HEIGHT_AFTER_HEADING = { paragraph: 28, list: 16, table: 70 };
 
@@ -71,7 +74,7 @@ export const renderBlocks = (
     const items = block.items.map((item) => ({
       stack: renderBlocks(item, width - MAX_LIST_INDENT, imagePaths),
     }));
-    return block.isOrdered ? { ol: items } : { ul: items };
+    return block.isOrdered ? { ol: items, start: block.start } : { ul: items };
   };
 
   const pendingHeadings: Content[] = [];

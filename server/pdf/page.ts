@@ -13,7 +13,7 @@ import {
   FOOTER_HEIGHT,
   PAGE_MARGIN,
   TEXT_STYLES,
-} from "./styles";
+} from "@chalkline/common/documents/styles";
 import { renderText } from "./text";
 
 // Added in pdfmake 0.3.16, which @types/pdfmake does not cover yet.

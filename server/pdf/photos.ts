@@ -3,16 +3,19 @@ import type {
   DocumentPhoto,
 } from "@chalkline/common/documents/blocks";
 import { getMarkupStrokes } from "@chalkline/common/photos/markup";
-import { fitSize, type Size } from "@chalkline/common/photos/size";
+import { getPrintedSize } from "@chalkline/common/documents/layout";
+import type { Size } from "@chalkline/common/photos/size";
 import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
 import type { Column, Content } from "pdfmake/interfaces";
-import { BLOCK_GAP, COLUMN_GAP, TEXT_STYLES } from "./styles";
+import {
+  BLOCK_GAP,
+  COLUMN_GAP,
+  TEXT_STYLES,
+} from "@chalkline/common/documents/styles";
 import { renderText } from "./text";
 
 /** File paths by media URL. */
 export type ImagePaths = Partial<Record<string, string>>;
-
-const MAX_PHOTO_HEIGHT = 300;
 
 const renderPlaceholder = (
   { placeholder }: DocumentPhoto,
@@ -58,10 +61,7 @@ const renderPhoto = (
   width: number,
   imagePaths: ImagePaths,
 ): Column => {
-  const size = fitSize(photo, {
-    width,
-    height: Math.min(width, MAX_PHOTO_HEIGHT),
-  });
+  const size = getPrintedSize(photo, width);
   const imagePath = photo.url && imagePaths[photo.url];
   const picture: Content[] = imagePath
     ? [

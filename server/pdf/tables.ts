@@ -7,10 +7,14 @@ import {
 import { groupFactRows } from "@chalkline/common/documents/layout";
 import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
 import type { Content, CustomTableLayout } from "pdfmake/interfaces";
-import { BLOCK_GAP, COLUMN_GAP, TEXT_STYLES, type TextStyle } from "./styles";
+import {
+  BLOCK_GAP,
+  CELL_PADDING,
+  COLUMN_GAP,
+  TEXT_STYLES,
+  type TextStyle,
+} from "@chalkline/common/documents/styles";
 import { renderText } from "./text";
-
-const CELL_PADDING = 4;
 
 const TABLE_LAYOUT: CustomTableLayout = {
   hLineWidth: (lineIndex) => (lineIndex === 0 ? 0 : 0.5),

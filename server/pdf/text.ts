@@ -3,7 +3,7 @@ import { SEVERITY_COLORS } from "@chalkline/common/theme/colors";
 import type { ContentText } from "pdfmake/interfaces";
 import { orderRunsVisually } from "./bidi";
 import { splitFontRuns, type FontRun } from "./fonts";
-import type { TextStyle } from "./styles";
+import type { TextStyle } from "@chalkline/common/documents/styles";
 
 const CHIP_PADDING = "\u00A0\u00A0";
 
@@ -36,6 +36,7 @@ const renderRun = ({
   bold: isBold,
   italics: isItalic,
   ...(severity && {
+    preserveLeadingSpaces: true,
     background: SEVERITY_COLORS[severity].fill,
     color: SEVERITY_COLORS[severity].text,
   }),

@@ -37,7 +37,7 @@ export type Block =
   /** Level 1 is the document's title. */
   | { type: "heading"; level: 1 | 2 | 3 | 4; spans: TextSpan[] }
   | { type: "paragraph"; spans: TextSpan[] }
-  | { type: "list"; isOrdered: boolean; items: Block[][] }
+  | { type: "list"; isOrdered: boolean; start?: number; items: Block[][] }
   | { type: "facts"; facts: Fact[] }
   /** A column's `weight` is its share of the table's width. */
   | {

@@ -7,6 +7,8 @@ export const FOOTER_HEIGHT = 56;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * PAGE_MARGIN;
 export const COLUMN_GAP = 14;
 export const BLOCK_GAP = 6;
+export const CELL_PADDING = 4;
+export const HEADING_TOP_MARGINS = { 1: 0, 2: 16, 3: 14, 4: 6 };
 
 export interface TextStyle {
   fontSize: number;
