@@ -5,7 +5,8 @@ const requireFromApp = createRequire(
 );
 
 const APP_ALIAS = { "^@app/(.*)$": "<rootDir>/app/src/$1" };
-const ES_MODULE_PACKAGES = "uuid|fast-check|pure-rand|d3-|internmap";
+const ES_MODULE_PACKAGES =
+  "uuid|csv-stringify|fast-check|pure-rand|d3-|internmap";
 const REACT_NATIVE_PACKAGES =
   "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|color";
 

@@ -1,3 +1,4 @@
+import { DashboardPage } from "./pages/Dashboard";
 import { createBrowserRouter, Navigate } from "react-router-dom";
 import { Loading } from "./components/Loading";
 import { FailurePage } from "./layout/FailurePage";
@@ -22,7 +23,7 @@ export const router = createBrowserRouter(
           path: "projects/:projectId",
           Component: ProjectGate,
           children: [
-            { index: true, element: <Navigate to="notes" replace /> },
+            { index: true, Component: DashboardPage },
             { path: "notes", Component: NotesPage },
             { path: "notes/:noteId", Component: NoteDetailPage },
           ],

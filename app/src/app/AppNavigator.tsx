@@ -1,3 +1,4 @@
+import { libraryScreens } from "@app/features/Library/routes";
 import { chatScreens } from "@app/features/Chat/routes";
 import { activeProjectScreens } from "@app/features/Projects/routes";
 import { profileScreens } from "@app/features/Profile/routes";
@@ -42,6 +43,7 @@ export const AppNavigator = (): ReactNode => {
               {statsScreens}
               {activeProjectScreens}
               {chatScreens}
+              {libraryScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -1,3 +1,4 @@
+import { LibraryScreen } from "@app/features/Library/screens/LibraryScreen";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { useScreenStyles } from "@app/components/styles/useScreenStyles";
 import { NotesListScreen } from "@app/features/Notes/screens/NotesListScreen";
@@ -64,6 +65,14 @@ export const Tabs = (): ReactNode => {
           name="Notes"
           component={NotesListScreen}
           options={getTabOptions(t("common.tabs.notes"), "clipboard-text")}
+        />
+        <Tab.Screen
+          name="Library"
+          component={LibraryScreen}
+          options={getTabOptions(
+            t("common.tabs.library"),
+            "book-open-page-variant",
+          )}
         />
       </Tab.Group>
       <Tab.Screen

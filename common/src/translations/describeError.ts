@@ -20,6 +20,8 @@ const describeIssue = (issue: z.core.$ZodIssue, t: TFunction): string => {
   }
   if (issue.code === "too_big" && issue.origin === "string")
     return t("validation.tooLong", { limit: Number(issue.maximum) });
+  if (issue.code === "too_big" && issue.origin === "array")
+    return t("validation.tooMany", { limit: Number(issue.maximum) });
   if (issue.code === "invalid_format" && issue.format === "email")
     return t("validation.email");
   return t("validation.invalid");

@@ -4,7 +4,13 @@ import { Field } from "@web/components/Field";
 import { Notice } from "@web/components/Notice";
 import { signOut } from "@web/services/session";
 import { THEME_CHOICES, useThemeStore } from "@web/services/theme";
-import { ClipboardList, LogOut, SunMoon, type LucideIcon } from "lucide-react";
+import {
+  ChartColumn,
+  ClipboardList,
+  LogOut,
+  SunMoon,
+  type LucideIcon,
+} from "lucide-react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NavLink, useLocation, useNavigate, type To } from "react-router-dom";
@@ -57,6 +63,12 @@ const ProjectLinks = (): ReactNode => {
         )}
       </Field>
       <nav className="sidebar-links">
+        <SidebarLink
+          end
+          icon={ChartColumn}
+          label={t("stats.dashboard.title")}
+          to={{ pathname: basePath, search, hash }}
+        />
         <SidebarLink
           icon={ClipboardList}
           label={t("common.tabs.notes")}

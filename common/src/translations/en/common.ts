@@ -91,6 +91,7 @@ export const validation = {
   required: "Fill in this field",
   tooShort: "Use at least {{limit, number}} characters",
   tooLong: "Use at most {{limit, number}} characters",
+  tooMany: "Choose at most {{limit, number}}",
   email: "Enter an address such as name@company.com",
   invalid: "Check this value",
 };

@@ -1,6 +1,6 @@
 export const web = {
   project: "Project",
-  pages: { dashboard: "Dashboard", reports: "Reports", account: "Account" },
+  pages: { reports: "Reports", account: "Account" },
   theme: "Theme",
   themes: { system: "System theme", light: "Light theme", dark: "Dark theme" },
   signOut: "Sign out",

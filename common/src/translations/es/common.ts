@@ -94,6 +94,7 @@ export const validation: typeof english.validation = {
   required: "Rellena este campo",
   tooShort: "Usa al menos {{limit, number}} caracteres",
   tooLong: "Usa como máximo {{limit, number}} caracteres",
+  tooMany: "Elige como máximo {{limit, number}}",
   email: "Escribe una dirección como nombre@empresa.com",
   invalid: "Revisa este valor",
 };

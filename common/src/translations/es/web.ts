@@ -2,7 +2,7 @@ import type * as english from "../en/web";
 
 export const web: typeof english.web = {
   project: "Proyecto",
-  pages: { dashboard: "Panel", reports: "Informes", account: "Cuenta" },
+  pages: { reports: "Informes", account: "Cuenta" },
   theme: "Tema",
   themes: {
     system: "Tema del sistema",

@@ -1,3 +1,5 @@
+import { Link } from "react-router-dom";
+import { formatCitation } from "@chalkline/common/format/library";
 import { getNotePhotos } from "@chalkline/common/rules/noteState";
 import type { NoteLink } from "@chalkline/common/schemas/records/library";
 import type { Note, NotePhoto } from "@chalkline/common/schemas/records/notes";
@@ -11,12 +13,10 @@ const PHOTO_BOUNDS = { width: 640, height: 480 };
 const LinkList = ({ links }: { links: NoteLink[] }): ReactNode =>
   links.length > 0 && (
     <ul className="note-entries">
-      {links.map(({ id, title, code, edition, clause }) => (
-        <li key={id}>
-          <p>{title}</p>
-          <p className="muted">
-            {[code, edition, clause].filter(Boolean).join(" · ")}
-          </p>
+      {links.map((link) => (
+        <li key={link.id}>
+          <Link to={`../library/${link.libraryItemId}`}>{link.title}</Link>
+          <p className="muted">{formatCitation(link)}</p>
         </li>
       ))}
     </ul>

@@ -1,3 +1,5 @@
+import { useSaveAsTemplateItem } from "@app/features/Library/hooks/useSaveAsTemplateItem";
+import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { OpenChatButton } from "@app/features/Chat/components/OpenChatButton";
 import type { StackScreenProps } from "@app/app/routes";
 import { Button } from "@app/components/Button";
@@ -39,6 +41,7 @@ const HeaderActions = ({ note }: { note: Note }): ReactNode => {
   const requestConfirmation = useConfirmation();
   const { actor } = useProject();
   const { updateFields } = useNoteActions(note);
+  const saveAsTemplateItem = useSaveAsTemplateItem(note);
   const isEditable = canEditNote(actor, note) && !note.isVoided;
 
   const voiding = useAction(async () => {
@@ -65,6 +68,7 @@ const HeaderActions = ({ note }: { note: Note }): ReactNode => {
       <MenuButton
         title={note.title}
         items={[
+          saveAsTemplateItem,
           isEditable && {
             icon: "cancel",
             title: t("notes.detail.void"),
@@ -166,6 +170,7 @@ const NoteDetail = ({ note }: { note: Note }): ReactNode => {
           </Text>
         )}
         <NotePhotos noteId={note.id} />
+        <NoteLinks noteId={note.id} />
         <NoteFacts note={note} />
         <OpenChatButton noteId={note.id} />
         <NoteHistory note={note} />

@@ -1,3 +1,4 @@
+import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { Section } from "@app/components/Section";
 import { useReplica } from "@app/hooks/useReplica";
 import { SPACING } from "@app/theme/metrics";
@@ -54,6 +55,7 @@ const CaptionedPhoto = ({
           {photo.caption}
         </Text>
       )}
+      <NoteLinks noteId={photo.noteId} photoId={photo.id} />
     </View>
   );
 };

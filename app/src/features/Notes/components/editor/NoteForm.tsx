@@ -1,3 +1,4 @@
+import { LinksField } from "@app/features/Library/components/links/LinksField";
 import { Button } from "@app/components/Button";
 import { FormScreen } from "@app/components/FormScreen";
 import { Notice } from "@app/components/Notice";
@@ -117,6 +118,7 @@ export const NoteForm = ({
         remainingCount={MAX_PHOTOS_PER_NOTE - photos.length}
         capture={capture}
       />
+      <LinksField draft={draft} updateDraft={updateDraft} />
       <NoteFields
         fields={fields}
         errors={describeFieldErrors(validationError, t)}
