@@ -1,3 +1,4 @@
+import { createExpoPushSender } from "@chalkline/server/push/expoPushSender";
 import http from "node:http";
 import path from "node:path";
 import { createServer, type Server } from "@chalkline/server/createServer";
@@ -56,7 +57,10 @@ export const startDevServer = async (
     mailer: smtpUrl
       ? chainMailers(createSmtpMailer(smtpUrl, DEV_MAIL_FROM), fakeMailer)
       : fakeMailer,
-    pushSender: fakePushSender,
+    // The real SDK runs only when EXPO_BASE_URL points it at a mock of the push service.
+    pushSender: process.env.EXPO_BASE_URL
+      ? createExpoPushSender(process.env.EXPO_ACCESS_TOKEN)
+      : fakePushSender,
     mediaStore: createDirectoryMediaStore(path.join(dataDirectory, "media")),
     workerPool: createWorkerPool(
       (name) =>
