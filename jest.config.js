@@ -4,6 +4,7 @@ const requireFromApp = createRequire(
   new URL("app/package.json", import.meta.url),
 );
 
+const SOURCE_PATTERN = "\\.m?[jt]sx?$";
 const APP_ALIAS = { "^@app/(.*)$": "<rootDir>/app/src/$1" };
 const ES_MODULE_PACKAGES =
   "uuid|csv-stringify|fast-check|pure-rand|d3-|internmap";
@@ -14,7 +15,7 @@ const createNodeProject = (name, testMatch) => ({
   displayName: name,
   testMatch,
   transform: {
-    "\\.[jt]sx?$": [
+    [SOURCE_PATTERN]: [
       "@swc/jest",
       {
         jsc: {
@@ -35,15 +36,18 @@ const createPhoneProject = (platform) => {
     passWithNoTests: ___,
     ...preset
   } = requireFromApp(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = preset.transform["\\.[jt]sx?$"];
+  const {
+    "\\.[jt]sx?$": [transformer, babelOptions],
+    ...assetTransforms
+  } = preset.transform;
   return {
     ...preset,
     displayName: platform,
     testMatch: ["<rootDir>/app/tests/**/*.test.{ts,tsx}"],
     resolver: "react-native-reanimated/jest/resolver",
     transform: {
-      ...preset.transform,
-      "\\.[jt]sx?$": [
+      ...assetTransforms,
+      [SOURCE_PATTERN]: [
         transformer,
         { caller: babelOptions.caller, configFile: "./app/babel.config.js" },
       ],
