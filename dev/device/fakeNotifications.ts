@@ -1,5 +1,6 @@
 import type {
   LocalNotification,
+  ScheduledNotification,
   NotificationPermission,
   Notifications,
 } from "@app/device/notifications";
@@ -9,7 +10,9 @@ export interface FakeNotifications extends Notifications {
   /** What the user answers to the system's prompt. */
   promptAnswer: NotificationPermission;
   pushToken: string | null;
-  scheduled: LocalNotification[];
+  isExactTimingAllowed: boolean;
+  shown: LocalNotification[];
+  scheduled: ScheduledNotification[];
   emitTap: (data: unknown) => void;
 }
 
@@ -21,6 +24,8 @@ export const createFakeNotifications = (
     permission: "undetermined",
     promptAnswer: "granted",
     pushToken,
+    isExactTimingAllowed: true,
+    shown: [],
     scheduled: [],
     emitTap: (data) => {
       for (const listener of tapListeners) listener(data);
@@ -32,6 +37,15 @@ export const createFakeNotifications = (
       return Promise.resolve(fake.permission);
     },
     getPushToken: () => Promise.resolve(fake.pushToken),
+    hasExactTiming: () => Promise.resolve(fake.isExactTimingAllowed),
+    requestExactTiming: () => {
+      fake.isExactTimingAllowed = true;
+      return Promise.resolve(true);
+    },
+    showNow: (notification) => {
+      fake.shown.push(notification);
+      return Promise.resolve();
+    },
     setScheduled: (notifications) => {
       fake.scheduled = notifications;
       return Promise.resolve();

@@ -3,6 +3,8 @@ import {
   XmlDocument,
   XmlElement,
   XmlParseError,
+  XmlXPath,
+  type XmlNode,
 } from "libxml2-wasm";
 import type { TaskFields } from "./buildOutline";
 
@@ -13,9 +15,10 @@ const PARSE_OPTION: ParseOption =
 // `local-name()` matches with or without Microsoft Project's namespace.
 const TASKS_XPATH = "/*[local-name()='Project']/*[local-name()='Tasks']";
 const TASK_XPATH = "*[local-name()='Task']";
+const CHILD_ELEMENTS_XPATH = XmlXPath.compile("*");
 
 /** Reads direct children only: a Baseline has a Start and a Finish of its own. */
-const readFields = (task: XmlElement): TaskFields => {
+const readFields = (task: XmlNode): TaskFields => {
   const fields: TaskFields = {
     UID: "",
     Name: "",
@@ -28,7 +31,7 @@ const readFields = (task: XmlElement): TaskFields => {
     Active: "",
     ExternalTask: "",
   };
-  for (let child = task.firstChild; child; child = child.next) {
+  for (const child of task.find(CHILD_ELEMENTS_XPATH)) {
     const name = child instanceof XmlElement ? child.name : "";
     if (Object.hasOwn(fields, name))
       fields[name as keyof TaskFields] = child.content.trim();
@@ -45,7 +48,7 @@ export const readTasks = (bytes: Uint8Array): TaskFields[] | null => {
     if (document.dtd || !tasks) return null;
     return tasks
       .find(TASK_XPATH)
-      .filter((task) => task instanceof XmlElement)
+
       .map(readFields);
   } catch (error) {
     if (error instanceof XmlParseError) return null;

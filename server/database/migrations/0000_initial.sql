@@ -31,6 +31,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_deliveries" (
+	"user_id" uuid NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"start" date NOT NULL,
+	"project_id" uuid NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"is_pushed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "alert_deliveries_user_id_activity_id_start_pk" PRIMARY KEY("user_id","activity_id","start")
+);
+--> statement-breakpoint
 CREATE TABLE "message_counters" (
 	"project_id" uuid PRIMARY KEY NOT NULL,
 	"organization_id" uuid NOT NULL,
@@ -127,6 +138,8 @@ CREATE TABLE "records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_counters" ADD CONSTRAINT "message_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -141,6 +154,7 @@ ALTER TABLE "organizations" ADD CONSTRAINT "organizations_owner_id_users_id_fk" 
 ALTER TABLE "records" ADD CONSTRAINT "records_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "rate_limit_attempts_key_hash_expires_at_index" ON "rate_limit_attempts" USING btree ("key_hash","expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_deliveries_project_id_index" ON "alert_deliveries" USING btree ("project_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_project_id_sequence_index" ON "messages" USING btree ("project_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE INDEX "pdf_documents_user_ids_index" ON "pdf_documents" USING gin ("user_ids");--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { Project } from "@chalkline/common/schemas/records/projects";
 import type { ActivityGuidance } from "@chalkline/common/schemas/records/schedule";
 import { MAX_SCHEDULE_BYTES } from "@chalkline/common/schemas/scheduleImport";
 import type { Request } from "express";
+import { listPushedDeliveries } from "../../alerts/pushAlerts";
 import type { ServerContext } from "../../context";
 import { writeRecords } from "../../database/writeRecords";
 import type { Outline } from "../../schedule/buildOutline";
@@ -17,7 +18,9 @@ import { getIdParam, type Handlers } from "../request";
 
 export const createScheduleHandlers = (
   context: ServerContext,
-): Handlers<"importSchedule" | "linkGuidance" | "unlinkGuidance"> => {
+): Handlers<
+  "importSchedule" | "listPushedAlerts" | "linkGuidance" | "unlinkGuidance"
+> => {
   const { database, workerPool, getNow } = context;
 
   const requireManagedProject = async (request: Request): Promise<Project> =>
@@ -74,6 +77,21 @@ export const createScheduleHandlers = (
           applyImport(writer, project.id, outline, getNow()),
         ),
       );
+    },
+
+    listPushedAlerts: async (request, response) => {
+      const { project, actor } = await requireProjectAccess(
+        database,
+        getUserId(request),
+        getIdParam(request),
+      );
+      response.json({
+        deliveries: await listPushedDeliveries(
+          database,
+          project.id,
+          actor.userId,
+        ),
+      });
     },
 
     linkGuidance: async (request, response) => {

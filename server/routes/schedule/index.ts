@@ -8,6 +8,7 @@ export const createScheduleRouter = (context: ServerContext): Router => {
   const handlers = createScheduleHandlers(context);
   return Router()
     .post("/projects/:id/schedule", handlers.importSchedule)
+    .get("/projects/:id/pushed-alerts", handlers.listPushedAlerts)
     .put(GUIDANCE_PATH, handlers.linkGuidance)
     .delete(GUIDANCE_PATH, handlers.unlinkGuidance);
 };

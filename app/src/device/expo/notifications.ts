@@ -1,20 +1,27 @@
+import { Mutex } from "async-mutex";
+import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
 import * as ExpoNotifications from "expo-notifications";
 import { z } from "zod";
-import type { NotificationPermission, Notifications } from "../notifications";
+import type {
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+} from "../notifications";
 
 const CHANNEL_ID = "default";
+// iOS rounds a trigger's date down to the second, and throws unless it is in the future.
+const MIN_TRIGGER_DELAY_MS = 3_000;
 
 const easExtraSchema = z.object({ eas: z.object({ projectId: z.string() }) });
 
+/** Ignores `status`, which Android 13 and later report as denied before the first prompt. */
 const toPermission = ({
   granted,
-  status,
+  canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission => {
   if (granted) return "granted";
-  return status === ExpoNotifications.PermissionStatus.UNDETERMINED
-    ? "undetermined"
-    : "denied";
+  return canAskAgain ? "undetermined" : "denied";
 };
 
 /** Android shows neither the permission prompt nor a notification without a channel. */
@@ -25,13 +32,26 @@ const createChannel = async (): Promise<void> => {
   });
 };
 
+const scheduleNotification = async (
+  { id, title, body, data }: LocalNotification,
+  trigger: ExpoNotifications.NotificationTriggerInput,
+): Promise<void> => {
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger,
+  });
+};
+
 export const createExpoNotifications = (): Notifications => {
+  const scheduleLock = new Mutex();
   ExpoNotifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner without it.
+        shouldPlaySound: true,
         shouldSetBadge: false,
       }),
   });
@@ -43,29 +63,38 @@ export const createExpoNotifications = (): Notifications => {
       await createChannel();
       return toPermission(await ExpoNotifications.requestPermissionsAsync());
     },
+    hasExactTiming: async () =>
+      (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted,
+    requestExactTiming: async () =>
+      (await ExpoNotifications.requestExactAlarmPermissionsAsync()).granted,
     getPushToken: async () => {
       const projectId = easExtraSchema.safeParse(Constants.expoConfig?.extra)
         .data?.eas.projectId;
-      if (!projectId || Constants.expoGoConfig) return null;
+      if (!projectId || isRunningInExpoGo()) return null;
       await createChannel();
       return (await ExpoNotifications.getExpoPushTokenAsync({ projectId }))
         .data;
     },
-    setScheduled: async (notifications) => {
-      await createChannel();
-      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-      for (const { id, at, ...content } of notifications) {
-        await ExpoNotifications.scheduleNotificationAsync({
-          identifier: id,
-          content,
-          trigger: {
+    showNow: (notification) =>
+      scheduleLock.runExclusive(async () => {
+        await createChannel();
+        await scheduleNotification(notification, { channelId: CHANNEL_ID });
+      }),
+    setScheduled: (notifications) =>
+      scheduleLock.runExclusive(async () => {
+        await createChannel();
+        await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+        for (const notification of notifications) {
+          await scheduleNotification(notification, {
             type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-            date: at,
+            date: Math.max(
+              notification.at.getTime(),
+              Date.now() + MIN_TRIGGER_DELAY_MS,
+            ),
             channelId: CHANNEL_ID,
-          },
-        });
-      }
-    },
+          });
+        }
+      }),
     onTap: (listener) => {
       const reportTap = (
         response: ExpoNotifications.NotificationResponse | null,

@@ -1,3 +1,8 @@
+CREATE TABLE `local_alerts` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`deliveries` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `message_cursors` (
 	`project_id` text PRIMARY KEY NOT NULL,
 	`sequence` integer NOT NULL

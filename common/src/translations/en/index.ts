@@ -12,6 +12,7 @@ import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { schedule, scheduleErrors } from "./schedule";
 import { stats } from "./stats";
 import { sync } from "./sync";
 import { web } from "./web";
@@ -32,6 +33,7 @@ export const english = {
   profile,
   projects,
   push,
+  schedule,
   stats,
   sync,
   web,
@@ -42,5 +44,6 @@ export const english = {
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,
+    ...scheduleErrors,
   },
 };

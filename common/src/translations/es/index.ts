@@ -13,6 +13,7 @@ import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { schedule, scheduleErrors } from "./schedule";
 import { stats } from "./stats";
 import { sync } from "./sync";
 import { web } from "./web";
@@ -33,6 +34,7 @@ export const spanish: typeof english = {
   profile,
   projects,
   push,
+  schedule,
   stats,
   sync,
   web,
@@ -43,5 +45,6 @@ export const spanish: typeof english = {
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,
+    ...scheduleErrors,
   },
 };

@@ -1,0 +1,7 @@
+import { sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** The alerts that this phone has shown or scheduled, as an array of AlertDelivery. */
+export const localAlerts = sqliteTable("local_alerts", {
+  projectId: text().primaryKey(),
+  deliveries: text({ mode: "json" }).notNull(),
+});

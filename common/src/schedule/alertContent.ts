@@ -1,0 +1,77 @@
+import { formatDate } from "../format/dates";
+import { formatCitation } from "../format/library";
+import { appendOmittedCount } from "../format/schedule";
+import type { RecordReader } from "../records/recordIndex";
+import type { Language } from "../schemas/account";
+import type { AlertData } from "../schemas/alerts";
+import type { Project } from "../schemas/records/projects";
+import type { Activity } from "../schemas/records/schedule";
+import { getTranslator } from "../translations/i18n";
+import { createGuidanceFinder } from "./guidance";
+import type { Alert } from "./planAlerts";
+import { compareByStart } from "./timeline";
+
+const MAX_LISTED_ACTIVITIES = 5;
+const MAX_LISTED_ITEMS = 4;
+// At 4 bytes each, the body still fits the 8,000 bytes of a PostgreSQL event.
+const MAX_BODY_CODE_POINTS = 1_000;
+
+export interface AlertContent {
+  /** One per project and day, on the phone and the server alike, so that the tray shows one. */
+  id: string;
+  title: string;
+  body: string;
+  data: AlertData;
+}
+
+type FormatAlert = (
+  alert: Pick<Alert, "date" | "activities">,
+  language: Language,
+) => AlertContent;
+
+const truncateBody = (body: string): string => {
+  const codePoints = Array.from(body);
+  return codePoints.length > MAX_BODY_CODE_POINTS
+    ? `${codePoints.slice(0, MAX_BODY_CODE_POINTS).join("")}…`
+    : body;
+};
+
+/** @param records - The project's stages, library items and guidance links. */
+export const createAlertFormatter = (
+  project: Pick<Project, "id" | "name">,
+  records: RecordReader,
+): FormatAlert => {
+  const findGuidance = createGuidanceFinder(records);
+
+  return (alert, language) => {
+    const t = getTranslator(language);
+    const activities = [...alert.activities].sort(compareByStart);
+
+    const formatLine = (activity: Activity): string => {
+      const heading = `${activity.name} (${formatDate(activity.start, language)})`;
+      const guidance = findGuidance(activity);
+      if (guidance.length === 0) return heading;
+      const citations = guidance
+        .slice(0, MAX_LISTED_ITEMS)
+        .map(({ item }) => formatCitation(item));
+      return `${heading}: ${appendOmittedCount(citations, guidance.length, t).join("; ")}`;
+    };
+
+    const lines = activities.slice(0, MAX_LISTED_ACTIVITIES).map(formatLine);
+    return {
+      id: `alert:${project.id}:${alert.date}`,
+      title: t("schedule.alerts.title", {
+        project: project.name,
+        count: activities.length,
+      }),
+      body: truncateBody(
+        appendOmittedCount(lines, activities.length, t).join("\n"),
+      ),
+      data: {
+        type: "alert",
+        projectId: project.id,
+        startDates: [...new Set(activities.map(({ start }) => start))],
+      },
+    };
+  };
+};
