@@ -1,3 +1,4 @@
+import { SchedulePage } from "./pages/Schedule";
 import { DashboardPage } from "./pages/Dashboard";
 import { createBrowserRouter, Navigate } from "react-router-dom";
 import { Loading } from "./components/Loading";
@@ -26,6 +27,7 @@ export const router = createBrowserRouter(
             { index: true, Component: DashboardPage },
             { path: "notes", Component: NotesPage },
             { path: "notes/:noteId", Component: NoteDetailPage },
+            { path: "schedule", Component: SchedulePage },
           ],
         },
         { path: "*", element: <Navigate to="/" replace /> },

@@ -1,3 +1,4 @@
+import { scheduleScreens } from "@app/features/Schedule/routes";
 import { libraryScreens } from "@app/features/Library/routes";
 import { chatScreens } from "@app/features/Chat/routes";
 import { activeProjectScreens } from "@app/features/Projects/routes";
@@ -44,6 +45,7 @@ export const AppNavigator = (): ReactNode => {
               {activeProjectScreens}
               {chatScreens}
               {libraryScreens}
+              {scheduleScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -1,3 +1,4 @@
+import { ScheduleScreen } from "@app/features/Schedule/screens/ScheduleScreen";
 import { LibraryScreen } from "@app/features/Library/screens/LibraryScreen";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { useScreenStyles } from "@app/components/styles/useScreenStyles";
@@ -65,6 +66,11 @@ export const Tabs = (): ReactNode => {
           name="Notes"
           component={NotesListScreen}
           options={getTabOptions(t("common.tabs.notes"), "clipboard-text")}
+        />
+        <Tab.Screen
+          name="Schedule"
+          component={ScheduleScreen}
+          options={getTabOptions(t("common.tabs.schedule"), "calendar-month")}
         />
         <Tab.Screen
           name="Library"

@@ -1,3 +1,4 @@
+import { CalendarDays } from "lucide-react";
 import { useReplica, useSession } from "@web/context/SessionContext";
 import { useAction } from "@web/hooks/useAction";
 import { Field } from "@web/components/Field";
@@ -73,6 +74,11 @@ const ProjectLinks = (): ReactNode => {
           icon={ClipboardList}
           label={t("common.tabs.notes")}
           to={{ pathname: `${basePath}/notes`, search, hash }}
+        />
+        <SidebarLink
+          icon={CalendarDays}
+          label={t("common.tabs.schedule")}
+          to={`${basePath}/schedule`}
         />
       </nav>
     </>
