@@ -70,6 +70,14 @@ CREATE TABLE "read_markers" (
 	CONSTRAINT "read_markers_user_id_project_id_chat_id_pk" PRIMARY KEY("user_id","project_id","chat_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"state" text NOT NULL,
+	"details" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"push_token" text,

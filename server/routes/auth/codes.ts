@@ -4,6 +4,7 @@ import { hash, verify } from "@node-rs/argon2";
 import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
+import type { Database } from "../../database/connection";
 import { signInCodes } from "../../database/schema/accounts";
 import { hashWithSha256 } from "./hashing";
 
@@ -55,4 +56,13 @@ export const redeemSignInCode = async (
     .delete(signInCodes)
     .where(and(isForEmail, eq(signInCodes.codeHash, stored.codeHash)));
   return rowCount === 1;
+};
+
+export const deleteSignInCode = async (
+  database: Database,
+  email: string,
+): Promise<void> => {
+  await database
+    .delete(signInCodes)
+    .where(eq(signInCodes.emailHash, hashWithSha256(email)));
 };

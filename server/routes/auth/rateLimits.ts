@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { addMinutes } from "date-fns/addMinutes";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
+import type { Database } from "../../database/connection";
 import { rateLimitAttempts } from "../../database/schema/accounts";
 import { HttpError } from "../errors";
 import { hashWithSha256 } from "./hashing";
@@ -16,6 +17,9 @@ const MAX_ATTEMPTS = {
   invitationsPerUser: 1_000,
 };
 
+const getKeyHash = (limitName: string, subject: string): string =>
+  hashWithSha256(`${limitName}:${subject}`);
+
 /**
  * Counts an attempt before its work is done, so that parallel requests cannot
  * exceed the limit. Throws 429 when the limit is reached.
@@ -28,7 +32,7 @@ export const countAttempt = async (
   subject: string,
 ): Promise<() => Promise<void>> => {
   const id = randomUUID();
-  const keyHash = hashWithSha256(`${limitName}:${subject}`);
+  const keyHash = getKeyHash(limitName, subject);
   const now = getNow();
 
   await database.transaction(async (transaction) => {
@@ -59,4 +63,17 @@ export const countAttempt = async (
       .delete(rateLimitAttempts)
       .where(eq(rateLimitAttempts.id, id));
   };
+};
+
+/** Deletes the attempts of `subjects` under every limit. */
+export const deleteAttempts = async (
+  database: Database,
+  subjects: string[],
+): Promise<void> => {
+  const keyHashes = Object.keys(MAX_ATTEMPTS).flatMap((limitName) =>
+    subjects.map((subject) => getKeyHash(limitName, subject)),
+  );
+  await database
+    .delete(rateLimitAttempts)
+    .where(inArray(rateLimitAttempts.keyHash, keyHashes));
 };

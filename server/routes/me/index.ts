@@ -7,5 +7,7 @@ export const createMeRouter = (context: ServerContext): Router => {
   return Router()
     .get("/me", handlers.getProfile)
     .patch("/me", handlers.updateProfile)
-    .put("/me/password", handlers.setPassword);
+    .put("/me/password", handlers.setPassword)
+    .get("/me/organizations", handlers.getOwnedOrganizations)
+    .post("/me/deletion-request", handlers.requestDeletion);
 };

@@ -1,6 +1,7 @@
 import { auth, authErrors } from "./auth";
 import { chat, chatErrors } from "./chat";
 import { common, commonErrors, validation } from "./common";
+import { deletion, deletionErrors } from "./deletion";
 import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
@@ -22,6 +23,7 @@ export const english = {
   chat,
   common,
   validation,
+  deletion,
   documents,
   emails,
   filter,
@@ -41,6 +43,7 @@ export const english = {
     ...authErrors,
     ...chatErrors,
     ...commonErrors,
+    ...deletionErrors,
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,

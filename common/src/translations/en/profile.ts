@@ -2,6 +2,7 @@ export const profile = {
   account: "Account",
   preferences: "Preferences",
   name: "Name",
+  saved: "Saved",
   setPassword: "Set a password",
   setPasswordHint: "Sign in without waiting for a code",
   changePassword: "Change password",

@@ -2,6 +2,7 @@ import type { english } from "../en";
 import { auth, authErrors } from "./auth";
 import { chat, chatErrors } from "./chat";
 import { common, commonErrors, validation } from "./common";
+import { deletion, deletionErrors } from "./deletion";
 import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
@@ -23,6 +24,7 @@ export const spanish: typeof english = {
   chat,
   common,
   validation,
+  deletion,
   documents,
   emails,
   filter,
@@ -42,6 +44,7 @@ export const spanish: typeof english = {
     ...authErrors,
     ...chatErrors,
     ...commonErrors,
+    ...deletionErrors,
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,

@@ -4,6 +4,7 @@ export const profile: typeof english.profile = {
   account: "Cuenta",
   preferences: "Preferencias",
   name: "Nombre",
+  saved: "Guardado",
   setPassword: "Definir una contraseña",
   setPasswordHint: "Entra sin esperar un código",
   changePassword: "Cambiar la contraseña",

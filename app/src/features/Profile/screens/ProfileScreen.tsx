@@ -3,6 +3,7 @@ import { LinkRow } from "@app/components/LinkRow";
 import { Screen } from "@app/components/Screen";
 import { Section } from "@app/components/Section";
 import { useUser } from "@app/context/SessionContext";
+import { AlertSettings } from "@app/features/Schedule/components/AlertSettings";
 import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { useNavigation } from "@react-navigation/native";
@@ -48,9 +49,18 @@ export const ProfileScreen = (): ReactNode => {
             />
           </Card>
         </Section>
+        <AlertSettings />
         <PreferenceSettings />
         <Card isPadded={false}>
           <SignOutRow />
+          <LinkRow
+            isDestructive
+            icon="delete-outline"
+            title={t("deletion.request")}
+            onPress={() => {
+              navigation.navigate("Deletion");
+            }}
+          />
         </Card>
       </ScrollView>
       {isEditingName && (

@@ -4,6 +4,7 @@ import { IconLabel } from "@app/components/IconLabel";
 import { LinkRow } from "@app/components/LinkRow";
 import { Screen } from "@app/components/Screen";
 import { useProject } from "@app/context/ProjectContext";
+import { ProjectChatRow } from "@app/features/Chat/components/ProjectChatRow";
 import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
 import { useLanguage } from "@app/hooks/useLanguage";
 import { useCollection } from "@app/hooks/useReplica";
@@ -74,6 +75,14 @@ export const ProjectScreen = ({
             description={t("projects.openNoteCount", { count: openNoteCount })}
             onPress={() => {
               navigation.popTo("Tabs", { screen: "Notes" });
+            }}
+          />
+          <ProjectChatRow projectId={project.id} />
+          <LinkRow
+            icon="chart-box-outline"
+            title={t("stats.title")}
+            onPress={() => {
+              navigation.navigate("Stats");
             }}
           />
         </Card>

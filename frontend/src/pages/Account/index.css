@@ -1,0 +1,3 @@
+.account-sections {
+  max-width: 680px;
+}
