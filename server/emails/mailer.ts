@@ -14,8 +14,11 @@ export interface Email extends EmailContent {
 
 /** The mail server refused this e-mail with a 5xx reply; a retry would too. */
 export class MailRejectedError extends Error {
-  constructor(readonly responseCode: number) {
-    super(`SMTP server answered with responseCode ${responseCode}`);
+  constructor(
+    readonly responseCode: number,
+    readonly command: "RCPT TO" | "DATA",
+  ) {
+    super(`SMTP server answered ${command} with responseCode ${responseCode}`);
   }
 }
 

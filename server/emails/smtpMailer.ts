@@ -22,7 +22,10 @@ export const createSmtpMailer = (smtpUrl: string, from: string): Mailer => {
       } catch (error) {
         const rejection = rejectionSchema.safeParse(error);
         throw rejection.success
-          ? new MailRejectedError(rejection.data.responseCode)
+          ? new MailRejectedError(
+              rejection.data.responseCode,
+              rejection.data.command,
+            )
           : error;
       }
     },

@@ -11,6 +11,7 @@ export const styles = {
   },
   card: {
     maxWidth: 560,
+    wordBreak: "break-word",
     padding: "24px 28px",
     backgroundColor: colors.surface,
     borderTop: `4px solid ${colors.accent}`,
@@ -56,6 +57,24 @@ export const styles = {
     backgroundColor: colors.accent,
     borderRadius: 8,
   },
+  quote: {
+    margin: "0 0 20px",
+    padding: "12px 16px",
+    fontSize: 16,
+    lineHeight: "24px",
+    color: colors.text,
+    backgroundColor: colors.background,
+    borderRadius: 8,
+  },
+  chip: { padding: "3px 10px", fontWeight: 700, borderRadius: 6 },
+  fact: {
+    margin: "0 0 6px",
+    fontSize: 15,
+    lineHeight: "22px",
+    color: colors.text,
+  },
+  factLabel: { color: colors.mutedText },
+  divider: { margin: "16px 0", borderColor: colors.divider },
   footnote: {
     margin: 0,
     fontSize: 14,

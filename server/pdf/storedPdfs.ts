@@ -28,21 +28,42 @@ export const storePdf = async (
 ): Promise<string> => {
   const mediaId = randomUUID();
   const file = await renderPdf(context, document);
-  await context.database.transaction(async (transaction) => {
-    await transaction.insert(media).values({
-      ...file,
-      ...details,
-      id: mediaId,
-      organizationId: project.organizationId,
-      projectId: project.id,
-      mimeType: "application/pdf",
-      createdAt: context.getNow(),
+  await context.database
+    .transaction(async (transaction) => {
+      await transaction.insert(media).values({
+        ...file,
+        ...details,
+        id: mediaId,
+        organizationId: project.organizationId,
+        projectId: project.id,
+        mimeType: "application/pdf",
+        createdAt: context.getNow(),
+      });
+      await transaction
+        .insert(pdfDocuments)
+        .values({ mediaId, document, userIds: listNamedUserIds(document) });
+    })
+    .catch(async (error: unknown) => {
+      await context.mediaStore.delete(file.storageKey);
+      throw error;
     });
-    await transaction
-      .insert(pdfDocuments)
-      .values({ mediaId, document, userIds: listNamedUserIds(document) });
-  });
   return getMediaUrl(mediaId);
+};
+
+export const readStoredPdf = async (
+  { database, mediaStore }: PdfServices,
+  pdfUrl: string,
+): Promise<{ bytes: Buffer; document: BlockDocument }> => {
+  const [row] = await database
+    .select({ storageKey: media.storageKey, document: pdfDocuments.document })
+    .from(media)
+    .innerJoin(pdfDocuments, eq(pdfDocuments.mediaId, media.id))
+    .where(eq(media.id, getMediaId(pdfUrl)));
+  if (!row) throw new Error(`pdfUrl ${pdfUrl} is not a stored PDF`);
+  return {
+    bytes: await mediaStore.read(row.storageKey),
+    document: row.document,
+  };
 };
 
 /** Deletes a stored PDF's row, blocks and file. */

@@ -21,7 +21,7 @@ export interface DocumentContext {
   t: TFunction;
 }
 
-const EMPTY_VALUE = "—";
+export const EMPTY_VALUE = "—";
 
 export const buildHeader = (
   { project, language }: DocumentContext,

@@ -3,6 +3,8 @@ import { createNullableTextSchema, emailSchema, idSchema } from "./fields";
 import { MAX_FORWARD_RECIPIENTS, MAX_MESSAGE_LENGTH } from "./limits";
 import { CHANNELS, dispatchSchema } from "./records/dispatches";
 
+export const MAX_DAILY_FORWARD_EMAILS = 500;
+
 export const forwardRequestSchema = z.object({
   id: idSchema,
   channels: z.array(z.enum(CHANNELS)).min(1),
@@ -19,6 +21,7 @@ export const forwardRequestSchema = z.object({
   /** Sends at once, leaving out the photos that are not uploaded yet. */
   skipsPendingPhotos: z.boolean().optional(),
 });
+export type ForwardRequest = z.infer<typeof forwardRequestSchema>;
 
 export const forwardResponseSchema = z.object({
   dispatches: z.array(dispatchSchema),

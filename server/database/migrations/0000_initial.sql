@@ -92,6 +92,21 @@ CREATE TABLE "pdf_documents" (
 	"user_ids" uuid[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "forwards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"note_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"message" text,
+	"email_count" integer NOT NULL,
+	"awaited_photo_ids" uuid[] NOT NULL,
+	"photo_deadline" timestamp with time zone NOT NULL,
+	"pdf" jsonb,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"organization_id" uuid NOT NULL,
@@ -154,6 +169,7 @@ ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOR
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pdf_documents" ADD CONSTRAINT "pdf_documents_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forwards" ADD CONSTRAINT "forwards_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_counters" ADD CONSTRAINT "note_counters_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -166,6 +182,7 @@ CREATE INDEX "alert_deliveries_project_id_index" ON "alert_deliveries" USING btr
 CREATE UNIQUE INDEX "messages_project_id_sequence_index" ON "messages" USING btree ("project_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_chat_id_sequence_index" ON "messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE INDEX "pdf_documents_user_ids_index" ON "pdf_documents" USING gin ("user_ids");--> statement-breakpoint
+CREATE INDEX "forwards_sender_id_created_at_index" ON "forwards" USING btree ("sender_id","created_at");--> statement-breakpoint
 CREATE INDEX "note_versions_note_id_index" ON "note_versions" USING btree ("note_id");--> statement-breakpoint
 CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_id","version");--> statement-breakpoint
 CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint

@@ -5,5 +5,4 @@ export const documents = {
   photoKinds: { finding: "Photos", repair: "Repair photos" },
   photoUnavailable: "Photo not available",
   standards: "Linked standards and references",
-  clause: "clause",
 };

@@ -5,6 +5,7 @@ import { deletion, deletionErrors } from "./deletion";
 import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
+import { forward, forwardErrors } from "./forward";
 import { history } from "./history";
 import { library, libraryErrors } from "./library";
 import { members, membersErrors } from "./members";
@@ -27,6 +28,7 @@ export const english = {
   documents,
   emails,
   filter,
+  forward,
   history,
   library,
   members,
@@ -44,6 +46,7 @@ export const english = {
     ...chatErrors,
     ...commonErrors,
     ...deletionErrors,
+    ...forwardErrors,
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,

@@ -6,6 +6,7 @@ import { deletion, deletionErrors } from "./deletion";
 import { documents } from "./documents";
 import { emails } from "./emails";
 import { filter } from "./filter";
+import { forward, forwardErrors } from "./forward";
 import { history } from "./history";
 import { library, libraryErrors } from "./library";
 import { members, membersErrors } from "./members";
@@ -28,6 +29,7 @@ export const spanish: typeof english = {
   documents,
   emails,
   filter,
+  forward,
   history,
   library,
   members,
@@ -45,6 +47,7 @@ export const spanish: typeof english = {
     ...chatErrors,
     ...commonErrors,
     ...deletionErrors,
+    ...forwardErrors,
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,
