@@ -1,3 +1,5 @@
+import { AccountDeletedPage } from "./pages/AccountDeleted";
+import { AccountPage } from "./pages/Account";
 import { SchedulePage } from "./pages/Schedule";
 import { DashboardPage } from "./pages/Dashboard";
 import { createBrowserRouter, Navigate } from "react-router-dom";
@@ -12,6 +14,7 @@ import { restoreSession } from "./services/session";
 
 export const router = createBrowserRouter(
   [
+    { path: "account-deleted", Component: AccountDeletedPage },
     {
       Component: SessionGate,
       loader: restoreSession,
@@ -20,6 +23,7 @@ export const router = createBrowserRouter(
       HydrateFallback: Loading,
       children: [
         { index: true, Component: StartPage },
+        { path: "account", Component: AccountPage },
         {
           path: "projects/:projectId",
           Component: ProjectGate,

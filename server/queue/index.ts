@@ -1,3 +1,4 @@
+import { startDeletionWorkers } from "./deletions";
 import { startCredentialCleanupWorker } from "./expiredCredentials";
 import type { ServerContext } from "../context";
 import { startPushWorkers } from "../push/workers";
@@ -10,4 +11,5 @@ export const startJobWorkers = async (
   await startPushWorkers(context);
   await startInvitationWorker(context);
   await startCredentialCleanupWorker(context);
+  await startDeletionWorkers(context);
 };

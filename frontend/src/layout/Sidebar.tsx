@@ -1,3 +1,4 @@
+import { CircleUser } from "lucide-react";
 import { CalendarDays } from "lucide-react";
 import { useReplica, useSession } from "@web/context/SessionContext";
 import { useAction } from "@web/hooks/useAction";
@@ -96,6 +97,11 @@ export const Sidebar = (): ReactNode => {
       <Brand />
       <ProjectLinks />
       <div className="sidebar-links">
+        <SidebarLink
+          icon={CircleUser}
+          label={t("profile.account")}
+          to="/account"
+        />
         <label className="sidebar-link">
           <SunMoon />
           <select
