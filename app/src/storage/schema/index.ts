@@ -1,3 +1,4 @@
+import { localAlerts } from "./alerts";
 import { messageCursors, messages, readMarkers } from "./chat";
 import { cachedPhotos, cursors, records } from "./replica";
 
@@ -9,4 +10,5 @@ export const PROJECT_TABLES = [
   messages,
   messageCursors,
   readMarkers,
+  localAlerts,
 ];
