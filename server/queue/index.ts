@@ -1,3 +1,4 @@
+import { startForwardWorkers } from "./forwards";
 import { startDeletionWorkers } from "./deletions";
 import { startCredentialCleanupWorker } from "./expiredCredentials";
 import type { ServerContext } from "../context";
@@ -12,4 +13,5 @@ export const startJobWorkers = async (
   await startInvitationWorker(context);
   await startCredentialCleanupWorker(context);
   await startDeletionWorkers(context);
+  await startForwardWorkers(context);
 };

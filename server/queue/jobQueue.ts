@@ -28,7 +28,14 @@ export const startJobQueue = async (
   connectionString: string,
   logger: Logger,
 ): Promise<PgBoss> => {
-  const jobs = new PgBoss({ connectionString, useListenNotify: true, max: 5 });
+  const jobs = new PgBoss({
+    connectionString,
+    useListenNotify: true,
+    max: 5,
+    // A job whose process was killed is noticed within seconds; the defaults take two minutes.
+    superviseIntervalSeconds: 5,
+    monitorIntervalSeconds: 5,
+  });
   jobs.on("error", (error) => {
     logger.error({ error }, "Job queue failed");
   });

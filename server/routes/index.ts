@@ -1,3 +1,4 @@
+import { createForwardsRouter } from "./forwards";
 import { createChatsRouter } from "./chats";
 import { createDevicesRouter } from "./devices";
 import { createScheduleRouter } from "./schedule";
@@ -25,6 +26,7 @@ const SIGNED_IN_ROUTER_FACTORIES = [
   createScheduleRouter,
   createDevicesRouter,
   createChatsRouter,
+  createForwardsRouter,
 ];
 
 export const createApiRouter = (context: ServerContext): Router =>

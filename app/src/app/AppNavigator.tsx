@@ -1,3 +1,4 @@
+import { forwardScreens } from "@app/features/Forward/routes";
 import { scheduleScreens } from "@app/features/Schedule/routes";
 import { libraryScreens } from "@app/features/Library/routes";
 import { chatScreens } from "@app/features/Chat/routes";
@@ -46,6 +47,7 @@ export const AppNavigator = (): ReactNode => {
               {chatScreens}
               {libraryScreens}
               {scheduleScreens}
+              {forwardScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -1,3 +1,5 @@
+import { NoteDispatches } from "@app/features/Forward/components/NoteDispatches";
+import { ForwardButton } from "@app/features/Forward/components/ForwardButton";
 import { useSaveAsTemplateItem } from "@app/features/Library/hooks/useSaveAsTemplateItem";
 import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { OpenChatButton } from "@app/features/Chat/components/OpenChatButton";
@@ -164,6 +166,10 @@ const NoteDetail = ({ note }: { note: Note }): ReactNode => {
             <SyncBadge state={syncState} />
           </View>
         </View>
+        <View style={shared.wrappingRow}>
+          <OpenChatButton noteId={note.id} />
+          <ForwardButton note={note} />
+        </View>
         {note.body !== "" && (
           <Text selectable variant="bodyLarge">
             {note.body}
@@ -172,7 +178,7 @@ const NoteDetail = ({ note }: { note: Note }): ReactNode => {
         <NotePhotos noteId={note.id} />
         <NoteLinks noteId={note.id} />
         <NoteFacts note={note} />
-        <OpenChatButton noteId={note.id} />
+        <NoteDispatches note={note} />
         <NoteHistory note={note} />
       </ScrollView>
     </Screen>

@@ -1,3 +1,4 @@
+import { useForwardOffer } from "@app/features/Forward/hooks/useForwardOffer";
 import { LinksField } from "@app/features/Library/components/links/LinksField";
 import { Button } from "@app/components/Button";
 import { FormScreen } from "@app/components/FormScreen";
@@ -45,6 +46,7 @@ export const NoteForm = ({
     updateDraft,
     storageErrorMessage,
   } = useDraft(pristineDraft);
+  const getForwardOffer = useForwardOffer();
   const capture = usePhotoCapture(pristineDraft);
   const [showsErrors, setShowsErrors] = useState(false);
   // Stays on screen while the editor closes, when the stored draft is already gone.
@@ -67,7 +69,11 @@ export const NoteForm = ({
     await drafts.submitDraft(pristineDraft);
     setSavedDraft(draft);
     device.playSuccessHaptic();
-    showToast(t("notes.editor.saved"));
+    showToast(
+      t("notes.editor.saved"),
+      "success",
+      getForwardOffer({ id: draft.noteId, severity: fields.severity }),
+    );
     handleSaved(fields);
   });
 
