@@ -160,6 +160,32 @@ CREATE TABLE "records" (
 	CONSTRAINT "records_id_collection_pk" PRIMARY KEY("id","collection")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"organization_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"report_number" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"filter" jsonb NOT NULL,
+	"language" text NOT NULL,
+	"web_editable" boolean NOT NULL,
+	"title" text,
+	"introduction" jsonb NOT NULL,
+	"conclusion" jsonb NOT NULL,
+	"note_ids" uuid[] NOT NULL,
+	"note_overrides" jsonb NOT NULL,
+	"pdf_state" text DEFAULT 'none' NOT NULL,
+	"pdf_media_id" uuid,
+	"render_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"issued_by" uuid,
+	"issued_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -176,6 +202,7 @@ ALTER TABLE "note_counters" ADD CONSTRAINT "note_counters_organization_id_organi
 ALTER TABLE "note_versions" ADD CONSTRAINT "note_versions_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_organization_id_organizations_id_fk" FOREIGN KEY ("organization_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "rate_limit_attempts_key_hash_expires_at_index" ON "rate_limit_attempts" USING btree ("key_hash","expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_deliveries_project_id_index" ON "alert_deliveries" USING btree ("project_id");--> statement-breakpoint
@@ -188,4 +215,5 @@ CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_i
 CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint
 CREATE INDEX "records_note_id_index" ON "records" USING btree ("note_id") WHERE note_id is not null;--> statement-breakpoint
 CREATE INDEX "records_membership_user_index" ON "records" USING btree ((data->>'userId')) WHERE collection = 'memberships';--> statement-breakpoint
-CREATE INDEX "records_open_note_index" ON "records" USING btree ("scope_id") WHERE collection = 'notes' and data->>'status' in ('open', 'in_progress') and data->>'isVoided' = 'false';
+CREATE INDEX "records_open_note_index" ON "records" USING btree ("scope_id") WHERE collection = 'notes' and data->>'status' in ('open', 'in_progress') and data->>'isVoided' = 'false';--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_project_id_report_number_index" ON "reports" USING btree ("project_id","report_number");

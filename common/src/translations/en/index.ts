@@ -14,6 +14,7 @@ import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { reports, reportsErrors } from "./reports";
 import { schedule, scheduleErrors } from "./schedule";
 import { stats } from "./stats";
 import { sync } from "./sync";
@@ -37,6 +38,7 @@ export const english = {
   profile,
   projects,
   push,
+  reports,
   schedule,
   stats,
   sync,
@@ -50,6 +52,7 @@ export const english = {
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,
+    ...reportsErrors,
     ...scheduleErrors,
   },
 };

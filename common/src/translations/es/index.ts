@@ -15,6 +15,7 @@ import { notifications } from "./notifications";
 import { profile } from "./profile";
 import { projects, projectsErrors } from "./projects";
 import { push } from "./push";
+import { reports, reportsErrors } from "./reports";
 import { schedule, scheduleErrors } from "./schedule";
 import { stats } from "./stats";
 import { sync } from "./sync";
@@ -38,6 +39,7 @@ export const spanish: typeof english = {
   profile,
   projects,
   push,
+  reports,
   schedule,
   stats,
   sync,
@@ -51,6 +53,7 @@ export const spanish: typeof english = {
     ...libraryErrors,
     ...membersErrors,
     ...projectsErrors,
+    ...reportsErrors,
     ...scheduleErrors,
   },
 };

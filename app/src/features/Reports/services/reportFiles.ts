@@ -1,0 +1,64 @@
+import type { AppSession } from "@app/app/session";
+import { downloadMedia } from "@app/storage/downloadMedia";
+import { getProjectMediaDirectory } from "@app/storage/paths";
+import { requestReportPdf } from "@chalkline/common/client/reports";
+import { formatReportFileName } from "@chalkline/common/format/reports";
+import type { Language } from "@chalkline/common/schemas/account";
+import { getMediaId } from "@chalkline/common/schemas/media";
+import type { Project } from "@chalkline/common/schemas/records/projects";
+import { getTranslator } from "@chalkline/common/translations/i18n";
+
+export const PDF_MIME_TYPE = "application/pdf";
+
+export interface ReportProgress {
+  step: "sync" | "photos" | "print" | "render" | "download";
+  /** From 0 to 1; left out when the step's length is unknown. */
+  fraction?: number;
+}
+
+/** Holds the latest PDF of each report that was generated or opened on this phone. */
+export const getReportDirectory = (projectId: string): string =>
+  `${getProjectMediaDirectory(projectId)}/reports`;
+
+export const getReportPath = (
+  project: Project,
+  reportNumber: number | null,
+  language: Language,
+): string =>
+  `${getReportDirectory(project.id)}/${formatReportFileName(project, reportNumber, getTranslator(language))}`;
+
+/** Has the server render a stored report, and returns the path of its PDF on the phone. */
+export const fetchReportFile = async (
+  { api, device: { files, storage } }: AppSession,
+  project: Project,
+  reportId: string,
+  onProgress: (progress: ReportProgress) => void,
+): Promise<string> => {
+  onProgress({ step: "render" });
+  const { pdfUrl, reportNumber, language } = await requestReportPdf(
+    api,
+    reportId,
+  );
+  const path = getReportPath(project, reportNumber, language);
+  const urlKey = `reportPdfUrl/${reportId}`;
+  if (
+    (await storage.getItem(urlKey)) === pdfUrl &&
+    (await files.getByteCount(path)) !== null
+  )
+    return path;
+
+  // The earlier copy stays available until the download is complete.
+  const downloadPath = `${getProjectMediaDirectory(project.id)}/${getMediaId(pdfUrl)}`;
+  await downloadMedia({
+    api,
+    files,
+    mediaUrl: pdfUrl,
+    path: downloadPath,
+    onProgress: (fraction) => {
+      onProgress({ step: "download", fraction });
+    },
+  });
+  await files.moveFile(downloadPath, path);
+  await storage.setItem(urlKey, pdfUrl);
+  return path;
+};

@@ -1,0 +1,142 @@
+export const reports = {
+  title: "Reports",
+  fromFilter: "Report from filter",
+  defaultTitle: "Inspection report",
+  label: "Report {{number}}",
+  labelWithoutNumber: "Report",
+  statuses: {
+    shared: "Shared from a phone",
+    draft: "In web editing",
+    issued: "Issued",
+  },
+  tooManyNotes:
+    "A report can hold up to {{limit, number}} notes, and this filter has {{noteCount, number}}. Narrow the filter.",
+  progress: {
+    photos: "Getting the photos…",
+    sync: "Sending your latest notes…",
+    print: "Generating the PDF…",
+    render: "The server is generating the PDF…",
+    download: "Downloading the PDF…",
+  },
+  list: {
+    empty: "No reports yet",
+    emptyHint: "Filter the notes, then make a report from them.",
+    loadFailed: "Couldn't load the reports",
+    queued: "Will send when online",
+    savedCopies: "Saved on this phone",
+    newReport: "New report",
+    notes: "Notes",
+    updated: "Last change",
+  },
+  preview: {
+    title: "Report preview",
+    empty: "No notes for this report",
+    emptyHint:
+      "Change the filter to include some. Drafts and voided notes never count.",
+    share: "Share PDF",
+    sendToWeb: "Send to web editing",
+    sentToWeb: "Sent to web editing",
+    serverRenders:
+      "With more than {{limit}} photos, the PDF is generated on the server, which needs a connection.",
+    missingPhotosTitle_one: "{{count}} photo isn't available",
+    missingPhotosTitle_other: "{{count, number}} photos aren't available",
+    missingPhotosMessage:
+      "A photo that isn't on this phone and can't be fetched now shows as a placeholder in the PDF.",
+    notUploadedMessage:
+      "A photo that hasn't reached the server yet shows as a placeholder in the PDF.",
+    generateAnyway: "Generate anyway",
+  },
+  document: {
+    kind: "Technical report",
+    number: "Report number",
+    unnumbered: "Not assigned yet",
+    date: "Date",
+    issuedBy: "Issued by",
+    filter: "Filter",
+    introduction: "Introduction",
+    summary: "Summary",
+    total: "Total",
+    register: "Register of notes",
+    noteNumber: "No.",
+    note: "Note",
+    findings: "Findings: {{stage}}",
+    unresolved: "Open or in progress",
+    noNotes: "This report has no notes.",
+    standards: "Standards and references cited",
+    citation: "Document",
+    citedIn: "Cited in",
+    conclusion: "Conclusion",
+  },
+  editor: {
+    loadFailed: "Couldn't open this report",
+    previewFailed: "Couldn't show the PDF",
+    showMore: "Show more ({{remainingCount, number}} left)",
+    moreLibraryItems: "Search to find the other items.",
+    reportTitle: "Report title",
+    saveStates: {
+      saved: "All changes saved",
+      saving: "Saving…",
+      retrying: "Not saved yet: trying again…",
+      refused: "Not saved",
+    },
+    conflict:
+      "Someone else saved a newer version of this report. What you typed is still here, but isn't saved. Keeping it replaces only the parts that you changed.",
+    keepMine: "Keep my changes",
+    discardMine: "Discard my changes",
+    issuedNotice: "{{name}} issued this report on {{date}}. It is locked.",
+    sharedNotice:
+      "This report was shared from a phone as it stands. Send it to web editing to change it.",
+    toolbar: "Formatting",
+    commands: {
+      heading: "Heading",
+      subheading: "Subheading",
+      bold: "Bold",
+      italic: "Italic",
+      bulletList: "Bulleted list",
+      orderedList: "Numbered list",
+      undo: "Undo",
+      redo: "Redo",
+    },
+    insertFromLibrary: "Insert from library",
+    searchLibrary: "Search the library",
+    emptyLibrary: "The library has no texts yet.",
+    notesHint:
+      "Changes here apply to this report only. The notes themselves stay as they were recorded.",
+    moveUp: "Move up",
+    moveDown: "Move down",
+    removeNote: "Remove from report",
+    reword: "Reword",
+    reworded: "Reworded for this report",
+    noteTitle: "Title in this report",
+    noteBody: "Description in this report",
+    restoreWording: "Use the note's own words",
+    includePhoto: { finding: "Include", repair: "Include repair" },
+    omittedNotes_one: "{{count}} more note can be added to this report",
+    omittedNotes_other:
+      "{{count, number}} more notes can be added to this report",
+    addNote: "Add to report",
+    previewPdf: "Preview PDF",
+    pdfPreview: "PDF preview",
+    downloadPdf: "Download PDF",
+    issue: "Issue report",
+    issueTitle: "Issue this report?",
+    issueMessage:
+      "Its PDF is stored as it stands now, and the report can no longer be edited or deleted.",
+    deleteReport: "Delete report",
+    deleteTitle: "Delete this report?",
+    deleteMessage:
+      "Its text and PDF are deleted for everyone. The notes are not affected.",
+  },
+};
+
+export const reportsErrors = {
+  report_issued: "This report has been issued, so it can no longer be changed.",
+  report_not_editable: "This report hasn't been sent to web editing.",
+  report_unsaved:
+    "Your latest changes aren't saved yet. Try again once they are.",
+  report_pdf_failed: "The PDF couldn't be generated. Please try again.",
+  report_too_large:
+    "This can't be saved: the text is too long, or a list is nested more than 10 levels deep.",
+  report_needs_connection:
+    "With more than 100 photos, the PDF is generated on the server. Connect, or narrow the filter.",
+};
