@@ -1,3 +1,4 @@
+import { ReportsPage } from "./pages/Reports";
 import { AccountDeletedPage } from "./pages/AccountDeleted";
 import { AccountPage } from "./pages/Account";
 import { SchedulePage } from "./pages/Schedule";
@@ -31,6 +32,15 @@ export const router = createBrowserRouter(
             { index: true, Component: DashboardPage },
             { path: "notes", Component: NotesPage },
             { path: "notes/:noteId", Component: NoteDetailPage },
+            { path: "reports", Component: ReportsPage },
+            {
+              path: "reports/:reportId",
+              // Tiptap is as large as all the other pages together.
+              lazy: async () => ({
+                Component: (await import("./pages/ReportEditor"))
+                  .ReportEditorPage,
+              }),
+            },
             { path: "schedule", Component: SchedulePage },
           ],
         },

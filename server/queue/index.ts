@@ -1,3 +1,4 @@
+import { startReportWorker } from "./reports";
 import { startForwardWorkers } from "./forwards";
 import { startDeletionWorkers } from "./deletions";
 import { startCredentialCleanupWorker } from "./expiredCredentials";
@@ -14,4 +15,5 @@ export const startJobWorkers = async (
   await startCredentialCleanupWorker(context);
   await startDeletionWorkers(context);
   await startForwardWorkers(context);
+  await startReportWorker(context);
 };

@@ -1,3 +1,4 @@
+import { createReportsRouter } from "./reports";
 import { createForwardsRouter } from "./forwards";
 import { createChatsRouter } from "./chats";
 import { createDevicesRouter } from "./devices";
@@ -27,6 +28,7 @@ const SIGNED_IN_ROUTER_FACTORIES = [
   createDevicesRouter,
   createChatsRouter,
   createForwardsRouter,
+  createReportsRouter,
 ];
 
 export const createApiRouter = (context: ServerContext): Router =>

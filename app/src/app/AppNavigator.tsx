@@ -1,3 +1,4 @@
+import { reportsScreens } from "@app/features/Reports/routes";
 import { forwardScreens } from "@app/features/Forward/routes";
 import { scheduleScreens } from "@app/features/Schedule/routes";
 import { libraryScreens } from "@app/features/Library/routes";
@@ -48,6 +49,7 @@ export const AppNavigator = (): ReactNode => {
               {libraryScreens}
               {scheduleScreens}
               {forwardScreens}
+              {reportsScreens}
             </Stack.Group>
           </Stack.Navigator>
           {isReady && <SessionEffects />}

@@ -1,3 +1,4 @@
+import { useLogoPrefetch } from "@app/features/Reports/hooks/useLogoPrefetch";
 import { useNotificationTaps } from "@app/features/Notifications/hooks/useNotificationTaps";
 import { useDeviceRegistration } from "@app/features/Notifications/hooks/useNotificationPermission";
 import { useChatSync } from "@app/features/Chat/hooks/useChat";
@@ -15,5 +16,6 @@ export const SessionEffects = (): null => {
   useChatSync();
   useDeviceRegistration();
   useNotificationTaps();
+  useLogoPrefetch();
   return null;
 };

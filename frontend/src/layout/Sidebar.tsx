@@ -1,3 +1,5 @@
+import { canInspect } from "@chalkline/common/rules/permissions";
+import { FileText } from "lucide-react";
 import { CircleUser } from "lucide-react";
 import { CalendarDays } from "lucide-react";
 import { useReplica, useSession } from "@web/context/SessionContext";
@@ -36,6 +38,7 @@ const SidebarLink = ({
 
 const ProjectLinks = (): ReactNode => {
   const { t } = useTranslation();
+  const { user } = useSession();
   const navigate = useNavigate();
   const { search, hash } = useLocation();
   const projects = useReplica((state) => state.projects) ?? [];
@@ -76,6 +79,13 @@ const ProjectLinks = (): ReactNode => {
           label={t("common.tabs.notes")}
           to={{ pathname: `${basePath}/notes`, search, hash }}
         />
+        {canInspect({ userId: user.id, role: project.role }) && (
+          <SidebarLink
+            icon={FileText}
+            label={t("reports.title")}
+            to={{ pathname: `${basePath}/reports`, search, hash }}
+          />
+        )}
         <SidebarLink
           icon={CalendarDays}
           label={t("common.tabs.schedule")}

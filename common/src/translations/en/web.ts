@@ -1,6 +1,5 @@
 export const web = {
   project: "Project",
-  pages: { reports: "Reports", account: "Account" },
   theme: "Theme",
   themes: { system: "System theme", light: "Light theme", dark: "Dark theme" },
   signOut: "Sign out",

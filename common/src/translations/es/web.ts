@@ -2,7 +2,6 @@ import type * as english from "../en/web";
 
 export const web: typeof english.web = {
   project: "Proyecto",
-  pages: { reports: "Informes", account: "Cuenta" },
   theme: "Tema",
   themes: {
     system: "Tema del sistema",

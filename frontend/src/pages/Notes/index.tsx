@@ -1,3 +1,4 @@
+import { NewReportButton } from "../Reports/NewReportButton";
 import { filterNotes } from "@chalkline/common/search/filterNotes";
 import { EmptyState } from "@web/components/EmptyState";
 import { Page } from "@web/components/Page";
@@ -23,6 +24,7 @@ export const NotesPage = (): ReactNode => {
   return (
     <Page
       title={t("common.tabs.notes")}
+      actions={<NewReportButton notes={notes} />}
       subtitle={t("notes.list.count", { count: notes.length })}
     >
       <FilterBar />

@@ -85,6 +85,19 @@ export const NotesListScreen = (): ReactNode => {
             <DraftCards />
           </>
         }
+        countAction={
+          canInspect(actor) &&
+          !filter.isVoided && (
+            <Button
+              mode="text"
+              icon="file-document-outline"
+              label={t("reports.fromFilter")}
+              onPress={() => {
+                navigation.navigate("ReportPreview");
+              }}
+            />
+          )
+        }
         emptyState={
           <NotesEmptyState
             onClearFilter={() => {

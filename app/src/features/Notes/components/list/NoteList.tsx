@@ -18,12 +18,15 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 interface NoteListProps {
   notes: Note[];
   header?: ReactNode;
+  /** A button beside the count of notes. */
+  countAction?: ReactNode;
   emptyState: ReactElement;
 }
 
 export const NoteList = ({
   notes,
   header,
+  countAction,
   emptyState,
 }: NoteListProps): ReactNode => {
   const { t } = useTranslation();
@@ -50,11 +53,17 @@ export const NoteList = ({
         <View style={styles.listHeader}>
           {header}
           {notes.length > 0 && (
-            <Text variant="bodySmall" style={shared.mutedText}>
-              {t(isPulling ? "notes.list.downloading" : "notes.list.count", {
-                count: notes.length,
-              })}
-            </Text>
+            <View style={styles.countRow}>
+              <Text
+                variant="bodyMedium"
+                style={[shared.fill, shared.mutedText]}
+              >
+                {t(isPulling ? "notes.list.downloading" : "notes.list.count", {
+                  count: notes.length,
+                })}
+              </Text>
+              {countAction}
+            </View>
           )}
         </View>
       }
