@@ -35,6 +35,7 @@ export interface NodeDevice extends DeviceServices {
   clockOffsetMs: number;
   settingsOpenCount: number;
   reportedErrors: unknown[];
+  writeCacheFile: DeviceDirectories["writeCacheFile"];
   /** Switches the link, and tells the app as the system would. */
   setOnline: (isOnline: boolean) => void;
   /** Moves the documents directory and clears the cache, as an app upgrade may. */
@@ -93,6 +94,7 @@ export const createNodeDevice = async (
     clockOffsetMs: 0,
     settingsOpenCount: 0,
     reportedErrors: [],
+    writeCacheFile: directories.writeCacheFile,
     apiUrl: link.url,
     tokenStore: createMemoryTokenStore(),
     storage: createFakeStorage(),

@@ -1,10 +1,6 @@
 import { once } from "node:events";
-import http, {
-  type IncomingMessage,
-  type Server,
-  type ServerResponse,
-} from "node:http";
-import net, { type AddressInfo } from "node:net";
+import http, { type IncomingMessage, type ServerResponse } from "node:http";
+import net, { type AddressInfo, type Server } from "node:net";
 import { pipeline, type Duplex } from "node:stream";
 
 const agent = new http.Agent({ keepAlive: true });

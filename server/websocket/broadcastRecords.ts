@@ -61,4 +61,11 @@ export const broadcastRecords = async (
       records: projectRows && groupRecords(projectRows),
     });
   }
+
+  // A removed member gets no `note:updated`, but must delete the project's replica.
+  for (const { status, userId, projectId } of groupRecords(rows ?? [])
+    .memberships ?? []) {
+    if (status === "removed")
+      sockets.sendToUsers([userId], "project:removed", { projectId });
+  }
 };

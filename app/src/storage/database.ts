@@ -7,7 +7,7 @@ import migrations from "./migrations/statements.json";
 import { PROJECT_TABLES } from "./schema";
 import { projectLists } from "./schema/replica";
 
-type Transaction = BaseSQLiteDatabase<"async", unknown>;
+export type Transaction = BaseSQLiteDatabase<"async", unknown>;
 
 export interface LocalDatabase {
   /**

@@ -44,7 +44,7 @@ export interface PhotoCache extends PhotoStorage {
   ) => Promise<string | null>;
 }
 
-const getCachePath = (
+export const getCachePath = (
   { id, projectId }: PhotoRef,
   variant: PhotoVariant,
 ): string =>
@@ -127,6 +127,21 @@ export const createPhotoCache = ({
       await files.moveFile(path, cachePath);
       await registerFile(cachePath, projectId);
     },
+    // The transaction keeps an eviction from deleting the file before it has moved.
+    reclaimFile: (photo) =>
+      database.runTransaction(async (transaction) => {
+        const sourcePath =
+          (await findPhoto(photo, "original")) ??
+          (await findPhoto(photo, "print")) ??
+          (await findPhoto(photo, "thumbnail"));
+        if (!sourcePath) return null;
+        const path = getPendingPhotoPath(userId, photo.id);
+        if (sourcePath !== path) await files.moveFile(sourcePath, path);
+        await transaction
+          .delete(cachedPhotos)
+          .where(eq(cachedPhotos.path, sourcePath));
+        return { photoId: photo.id, path };
+      }),
     fetchPhoto: async (photo, variant, signal) => {
       const path = await findPhoto(photo, variant);
       if (!path) return downloadPhoto(photo, variant, signal);

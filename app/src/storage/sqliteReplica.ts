@@ -3,9 +3,35 @@ import {
   COLLECTIONS,
   type Records,
 } from "@chalkline/common/schemas/records/collections";
-import { eq, sql } from "drizzle-orm";
-import type { LocalDatabase } from "./database";
-import { cursors, projectLists, records } from "./schema/replica";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import type { LocalDatabase, Transaction } from "./database";
+import { PROJECT_TABLES } from "./schema";
+import { cachedPhotos, cursors, projectLists, records } from "./schema/replica";
+
+const upsertRecords = async (
+  transaction: Transaction,
+  projectId: string,
+  newRecords: Records,
+  cursor?: string,
+): Promise<void> => {
+  for (const collection of COLLECTIONS.filter(
+    (name) => newRecords[name]?.length,
+  )) {
+    // SQLite needs the `where` to tell `on conflict` from a join's `on`.
+    await transaction.run(sql`
+          insert into records (project_id, collection, id, version, json)
+          select ${projectId}, ${collection}, value ->> 'id', value ->> 'version', value
+          from json_each(${JSON.stringify(newRecords[collection])}) where true
+          on conflict do update set version = excluded.version, json = excluded.json
+          where excluded.version > records.version`);
+  }
+  if (cursor) {
+    await transaction
+      .insert(cursors)
+      .values({ projectId, cursor })
+      .onConflictDoUpdate({ target: cursors.projectId, set: { cursor } });
+  }
+};
 
 /** Records cross to and from SQLite as one JSON array per collection, not row by row. */
 export const createSqliteReplica = ({
@@ -41,7 +67,10 @@ export const createSqliteReplica = ({
     return row?.cursor ?? null;
   },
 
-  getRecords: async (projectId): Promise<Records> => {
+  getRecords: async (
+    projectId,
+    collections = COLLECTIONS,
+  ): Promise<Records> => {
     const rows = await runTransaction((transaction) =>
       transaction
         .select({
@@ -49,7 +78,12 @@ export const createSqliteReplica = ({
           json: sql<string>`'[' || group_concat(${records.json}) || ']'`,
         })
         .from(records)
-        .where(eq(records.projectId, projectId))
+        .where(
+          and(
+            eq(records.projectId, projectId),
+            inArray(records.collection, collections),
+          ),
+        )
         .groupBy(records.collection),
     );
     return Object.fromEntries(
@@ -58,23 +92,17 @@ export const createSqliteReplica = ({
   },
 
   putRecords: (projectId, newRecords, cursor) =>
+    runTransaction((transaction) =>
+      upsertRecords(transaction, projectId, newRecords, cursor),
+    ),
+
+  replaceRecords: (projectId, newRecords, cursor) =>
     runTransaction(async (transaction) => {
-      for (const collection of COLLECTIONS.filter(
-        (name) => newRecords[name]?.length,
-      )) {
-        // SQLite needs the `where` to tell `on conflict` from a join's `on`.
-        await transaction.run(sql`
-          insert into records (project_id, collection, id, version, json)
-          select ${projectId}, ${collection}, value ->> 'id', value ->> 'version', value
-          from json_each(${JSON.stringify(newRecords[collection])}) where true
-          on conflict do update set version = excluded.version, json = excluded.json
-          where excluded.version > records.version`);
+      // Other copies of server data, such as chat history, are outdated too; photo files never are.
+      for (const table of PROJECT_TABLES) {
+        if (table !== cachedPhotos)
+          await transaction.delete(table).where(eq(table.projectId, projectId));
       }
-      if (cursor) {
-        await transaction
-          .insert(cursors)
-          .values({ projectId, cursor })
-          .onConflictDoUpdate({ target: cursors.projectId, set: { cursor } });
-      }
+      await upsertRecords(transaction, projectId, newRecords, cursor);
     }),
 });

@@ -1,5 +1,9 @@
 import { MAX_PULL_PAGE_SIZE } from "../schemas/limits";
-import type { Records } from "../schemas/records/collections";
+import {
+  flattenRecords,
+  groupRecords,
+  type Records,
+} from "../schemas/records/collections";
 import { pullResponseSchema, type PullResponse } from "../schemas/sync";
 import type { JsonApi } from "./api";
 import { TransientError } from "./errors";
@@ -13,10 +17,10 @@ interface PullRequest {
   storePage: (records: Records, cursor: string) => Promise<void>;
 }
 
+type PullChanges = (request: PullRequest) => Promise<void>;
+
 /** Returns a function that pulls every page after `since`, shrinking pages after a timeout. */
-export const createPuller = (
-  api: JsonApi,
-): ((request: PullRequest) => Promise<void>) => {
+export const createPuller = (api: JsonApi): PullChanges => {
   let pageSize = MAX_PULL_PAGE_SIZE;
 
   const shrinkPageOnTimeout = (error: unknown): never => {
@@ -51,4 +55,23 @@ export const createPuller = (
     if (page.cursor !== since) await storePage(page.records, page.cursor);
     pageSize = MAX_PULL_PAGE_SIZE;
   };
+};
+
+/** Pulls a whole project into memory. A record that changes meanwhile appears again, later. */
+export const pullSnapshot = async (
+  pullChanges: PullChanges,
+  projectId: string,
+): Promise<{ records: Records; cursor: string }> => {
+  const pages: Records[] = [];
+  let cursor = "";
+  await pullChanges({
+    projectId,
+    since: null,
+    storePage: (records, pageCursor) => {
+      pages.push(records);
+      cursor = pageCursor;
+      return Promise.resolve();
+    },
+  });
+  return { records: groupRecords(pages.flatMap(flattenRecords)), cursor };
 };

@@ -1,34 +1,24 @@
 import { Mutex } from "async-mutex";
 import isEqual from "fast-deep-equal";
-import { createStore, type StoreApi } from "zustand/vanilla";
-import type { RecordReader } from "../records/recordIndex";
+import type { StoreApi } from "zustand/vanilla";
 import type { Operation } from "../schemas/operations";
 import { projectListSchema, type ProjectSummary } from "../schemas/projects";
 import type { Records } from "../schemas/records/collections";
-import { recordsEventSchema } from "../schemas/sync";
+import { recordsEventSchema, removalEventSchema } from "../schemas/sync";
 import type { JsonApi } from "./api";
 import { RefusalError, TransientError } from "./errors";
-import { createProjectRecords } from "./projectRecords";
-import { createPuller } from "./pull";
+import { createPuller, pullSnapshot } from "./pull";
 import type { Replica } from "./replica";
+import { createReplicaView, type ReplicaState } from "./replicaView";
 import { createRetryingTask } from "./retryingTask";
 import {
+  addListener,
   createReconnectingSocket,
   type CreateSocket,
   type Socket,
 } from "./socket";
 
-export interface ReplicaState {
-  /** `null` until the list has been fetched once. */
-  projects: ProjectSummary[] | null;
-  activeProjectId: string | null;
-  /** The active project's records; a new object after every change. */
-  records: RecordReader;
-  /** `reading` the replica, `pulling` a project that it lacks, or `ready`. */
-  loadState: "reading" | "pulling" | "ready";
-  /** False from a failed attempt to reach the server until a successful one. */
-  isOnline: boolean;
-}
+export type { ReplicaState };
 
 export interface ReplicaClientOptions {
   api: JsonApi;
@@ -37,6 +27,8 @@ export interface ReplicaClientOptions {
   createSocket: CreateSocket;
   /** Deletes whatever else is cached for a project that the user has lost. */
   onProjectRemoved?: (projectId: string) => Promise<void>;
+  /** Runs after `cursor_invalid`, before `restoredRecords` replace the replica's. */
+  onRestore?: (projectId: string, restoredRecords: Records) => Promise<void>;
   /** Receives the background failures that are not connection problems. */
   onError: (error: unknown) => void;
 }
@@ -53,6 +45,10 @@ export interface ReplicaClient {
   refresh: () => Promise<boolean>;
   /** Stores records that the server returned from another route. */
   storeRecords: (projectId: string, records: Records) => Promise<void>;
+  /** Reads the confirmed records of any project, active or not. */
+  readRecords: Replica["getRecords"];
+  /** Reports each write to any project. Returns the function that unsubscribes. */
+  onRecordsStored: (listener: (records: Records) => void) => () => void;
   setPendingOperations: (operations: Operation[]) => void;
   /** Shows a connection problem as offline, and passes anything else to `onError`. */
   reportError: (error: unknown) => void;
@@ -65,27 +61,15 @@ export const createReplicaClient = ({
   replica,
   createSocket,
   onProjectRemoved,
+  onRestore,
   onError,
 }: ReplicaClientOptions): ReplicaClient => {
   const socket = createReconnectingSocket(api, createSocket);
   const pullChanges = createPuller(api);
   const projectLocks = new Map<string, Mutex>();
-  let activeRecords = createProjectRecords(userId);
-  let pendingOperations: Operation[] = [];
-
-  const store = createStore<ReplicaState>(() => ({
-    projects: null,
-    activeProjectId: null,
-    records: activeRecords.createReader(),
-    loadState: "ready",
-    isOnline: true,
-  }));
-
-  const isActive = (projectId: string): boolean =>
-    store.getState().activeProjectId === projectId;
-
-  const isRemoved = (projectId: string): boolean =>
-    store.getState().projects?.every(({ id }) => id !== projectId) ?? false;
+  const recordListeners = new Set<(records: Records) => void>();
+  const view = createReplicaView(userId);
+  const { store, isActive, isRemoved } = view;
 
   /** Keeps a page from restoring the cursor of a project that is being deleted. */
   const withProjectLock = (
@@ -97,18 +81,8 @@ export const createReplicaClient = ({
     return lock.runExclusive(work);
   };
 
-  const setPendingOperations = (operations: Operation[]): void => {
-    pendingOperations = operations;
-    activeRecords.setPendingOperations(
-      operations.filter(({ projectId }) => isActive(projectId)),
-    );
-    store.setState({ records: activeRecords.createReader() });
-  };
-
-  const showRecords = (projectId: string, records: Records): void => {
-    if (!isActive(projectId)) return;
-    activeRecords.mergeConfirmed(records);
-    store.setState({ records: activeRecords.createReader() });
+  const notifyListeners = (records: Records): void => {
+    for (const listener of recordListeners) listener(records);
   };
 
   const storeRecords = async (
@@ -118,24 +92,15 @@ export const createReplicaClient = ({
   ): Promise<void> => {
     if (isRemoved(projectId)) return;
     await replica.putRecords(projectId, records, cursor);
-    showRecords(projectId, records);
+    view.showRecords(projectId, records);
     store.setState({ isOnline: true });
-  };
-
-  const setActiveProject = (activeProjectId: string | null): void => {
-    activeRecords = createProjectRecords(userId);
-    store.setState({
-      activeProjectId,
-      records: activeRecords.createReader(),
-      loadState: activeProjectId ? "reading" : "ready",
-    });
-    setPendingOperations(pendingOperations);
+    notifyListeners(records);
   };
 
   const setProjects = async (projects: ProjectSummary[]): Promise<void> => {
     const previousProjects = store.getState().projects;
     if (isEqual(projects, previousProjects)) return;
-    if (!projects.some(({ id }) => isActive(id))) setActiveProject(null);
+    if (!projects.some(({ id }) => isActive(id))) view.setActiveProject(null);
     store.setState({ projects });
     for (const { id } of previousProjects?.filter((project) =>
       isRemoved(project.id),
@@ -144,6 +109,17 @@ export const createReplicaClient = ({
       await onProjectRemoved?.(id);
     }
     await replica.setProjects(projects);
+  };
+
+  /** A restored server's versions are lower than the replica's, so merging would ignore them. */
+  const replaceProject = async (projectId: string): Promise<void> => {
+    const { records, cursor } = await pullSnapshot(pullChanges, projectId);
+    await onRestore?.(projectId, records);
+    await replica.replaceRecords(projectId, records, cursor);
+    view.replaceRecords(projectId, records);
+    notifyListeners(records);
+    // Fetches what replies and events had stored since the snapshot.
+    void refresh();
   };
 
   const pullProject = async (projectId: string): Promise<void> => {
@@ -155,6 +131,10 @@ export const createReplicaClient = ({
           since,
           storePage: (records, cursor) =>
             storeRecords(projectId, records, cursor),
+        }).catch((error: unknown) => {
+          if (error instanceof RefusalError && error.code === "cursor_invalid")
+            return replaceProject(projectId);
+          throw error;
         });
       });
     } catch (error) {
@@ -212,27 +192,30 @@ export const createReplicaClient = ({
     "note:updated",
     recordsEventSchema,
     ({ projectId, records }) => {
-      if (records && !isRemoved(projectId))
+      if (!records || isRemoved(projectId)) void refresh();
+      else if (replica.isPersistent || isActive(projectId))
         storeRecords(projectId, records).catch(onError);
-      else void refresh();
     },
   );
+  socket.onEvent("project:removed", removalEventSchema, () => void refresh());
 
   return {
     store,
     socket,
     refresh,
     storeRecords,
-    setPendingOperations,
+    setPendingOperations: view.setPendingOperations,
+    readRecords: replica.getRecords,
+    onRecordsStored: (listener) => addListener(recordListeners, listener),
     reportError,
     load: async () => {
       store.setState({ projects: await replica.getProjects() });
     },
     openProject: async (projectId) => {
       if (isActive(projectId) || isRemoved(projectId)) return;
-      setActiveProject(projectId);
+      view.setActiveProject(projectId);
       const cursor = await replica.getCursor(projectId);
-      showRecords(projectId, await replica.getRecords(projectId));
+      view.showRecords(projectId, await replica.getRecords(projectId));
       if (!isActive(projectId)) return;
       store.setState({ loadState: cursor ? "ready" : "pulling" });
       void pullTask.trigger();

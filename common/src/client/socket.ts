@@ -36,7 +36,7 @@ export interface Socket {
   onStateChange: (listener: (isOpen: boolean) => void) => Unsubscribe;
 }
 
-const addListener = <Listener>(
+export const addListener = <Listener>(
   listeners: Set<Listener>,
   listener: Listener,
 ): Unsubscribe => {

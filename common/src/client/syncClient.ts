@@ -1,3 +1,7 @@
+import { Semaphore } from "async-mutex";
+import { uploadMessagePdfs } from "../chat/uploadMessagePdfs";
+import { createRecordIndex } from "../records/recordIndex";
+import type { Records } from "../schemas/records/collections";
 import type { Api } from "./api";
 import type { KeyValueStore } from "./keyValueStore";
 import { getVisibleOperations } from "./outbox/entries";
@@ -7,6 +11,7 @@ import {
   type OutboxActions,
 } from "./outbox/outboxActions";
 import { createOperationPusher } from "./outbox/pushOperations";
+import { requeueAfterRestore } from "./outbox/requeueAfterRestore";
 import { sendRequests } from "./outbox/sendRequests";
 import { createPhotoUploader, type PhotoStorage } from "./outbox/uploadPhotos";
 import {
@@ -16,7 +21,10 @@ import {
 } from "./replicaClient";
 import { createRetryingTask } from "./retryingTask";
 
-interface SyncClientOptions extends ReplicaClientOptions {
+// More than the senders ever take together, so that they never wait for each other.
+const ATTEMPT_PERMITS = 16;
+
+interface SyncClientOptions extends Omit<ReplicaClientOptions, "onRestore"> {
   api: Api;
   storage: KeyValueStore;
   photoStorage: PhotoStorage;
@@ -32,18 +40,40 @@ export interface SyncClient
 }
 
 export const createSyncClient = (options: SyncClientOptions): SyncClient => {
-  const { api, userId, storage, photoStorage, getNow } = options;
-  const replicaClient = createReplicaClient(options);
+  const { api, userId, replica, storage, photoStorage, getNow } = options;
   const outbox = createOutbox(storage, userId);
-  const context = { api, outbox, replicaClient, getNow };
+  const attemptLock = new Semaphore(ATTEMPT_PERMITS);
+  const runAttempt = (attempt: () => Promise<void>): Promise<void> =>
+    attemptLock.runExclusive(attempt);
+
+  /** Takes every permit, so that no rejection by the restored server is recorded afterwards. */
+  const onRestore = (
+    projectId: string,
+    restoredRecords: Records,
+  ): Promise<void> =>
+    attemptLock.runExclusive(async () => {
+      await requeueAfterRestore({
+        outbox,
+        photoStorage,
+        projectId,
+        userId,
+        previous: createRecordIndex(await replica.getRecords(projectId)),
+        restored: createRecordIndex(restoredRecords),
+        now: getNow(),
+      });
+    }, ATTEMPT_PERMITS);
+
+  const replicaClient = createReplicaClient({ ...options, onRestore });
+  const context = { api, outbox, replicaClient, getNow, runAttempt };
 
   // Separate tasks, so that text never waits for a photo or another request.
   const senderTasks = [
     createOperationPusher(context),
-    () => sendRequests(context, "message"),
-    () => sendRequests(context, "report"),
+    () => runAttempt(() => sendRequests(context, "message")),
+    () => runAttempt(() => sendRequests(context, "report")),
     createPhotoUploader(context, photoStorage),
-    () => sendRequests(context, "forward"),
+    () => runAttempt(() => sendRequests(context, "forward")),
+    () => uploadMessagePdfs(context, photoStorage),
   ].map((send) => createRetryingTask(send, replicaClient.reportError));
 
   const triggerSenders = (): void => {

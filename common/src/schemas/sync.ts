@@ -44,6 +44,8 @@ export const pullResponseSchema = z.object({
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 
+export const removalEventSchema = z.object({ projectId: z.string() });
+
 export const recordsEventSchema = z.object({
   projectId: z.string(),
   records: recordsSchema.nullish(),

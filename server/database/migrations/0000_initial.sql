@@ -145,6 +145,7 @@ CREATE TABLE "organizations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"owned_since" timestamp with time zone DEFAULT now() NOT NULL,
 	"last_version" bigint DEFAULT 0 NOT NULL,
 	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
@@ -215,5 +216,6 @@ CREATE INDEX "records_scope_id_version_index" ON "records" USING btree ("scope_i
 CREATE INDEX "records_scope_id_collection_index" ON "records" USING btree ("scope_id","collection");--> statement-breakpoint
 CREATE INDEX "records_note_id_index" ON "records" USING btree ("note_id") WHERE note_id is not null;--> statement-breakpoint
 CREATE INDEX "records_membership_user_index" ON "records" USING btree ((data->>'userId')) WHERE collection = 'memberships';--> statement-breakpoint
+CREATE INDEX "records_activity_start_index" ON "records" USING btree ((data->>'start')) WHERE collection = 'activities';--> statement-breakpoint
 CREATE INDEX "records_open_note_index" ON "records" USING btree ("scope_id") WHERE collection = 'notes' and data->>'status' in ('open', 'in_progress') and data->>'isVoided' = 'false';--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_project_id_report_number_index" ON "reports" USING btree ("project_id","report_number");

@@ -13,6 +13,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
   uuid,
   type PgUUIDBuilderInitial,
 } from "drizzle-orm/pg-core";
@@ -24,6 +25,7 @@ export const organizations = pgTable("organizations", {
   ownerId: uuid()
     .notNull()
     .references(() => users.id),
+  ownedSince: timestamp({ withTimezone: true }).notNull().defaultNow(),
   /** The counter from which each written record takes its `version`. */
   lastVersion: bigint({ mode: "number" }).notNull().default(0),
   /** Part of every cursor; a restore from backup changes it. */
@@ -39,6 +41,7 @@ export const createOrganizationIdColumn = (): NotNull<
 
 // Queries must repeat these conditions literally to use the partial indexes.
 export const IS_MEMBERSHIP = sql`collection = 'memberships'`;
+export const IS_ACTIVITY = sql`collection = 'activities'`;
 export const IS_OPEN_NOTE = sql`collection = 'notes' and data->>'status' in ('open', 'in_progress') and data->>'isVoided' = 'false'`;
 
 /** Every synced record, as the JSON that clients receive. Written by `writeRecords` alone. */
@@ -64,6 +67,9 @@ export const records = pgTable(
     index("records_membership_user_index")
       .on(sql`(data->>'userId')`)
       .where(IS_MEMBERSHIP),
+    index("records_activity_start_index")
+      .on(sql`(data->>'start')`)
+      .where(IS_ACTIVITY),
     index("records_open_note_index").on(table.scopeId).where(IS_OPEN_NOTE),
   ],
 );

@@ -7,54 +7,21 @@ import {
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import type { OperationResult } from "@chalkline/common/schemas/sync";
-import { and, eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
-import { isAnyId } from "../../database/readRecords";
-import {
-  appliedOperations,
-  noteCounters,
-  noteVersions,
-} from "../../database/schema/records";
+import { noteCounters, noteVersions } from "../../database/schema/records";
 import { writeRecords } from "../../database/writeRecords";
+import { enqueueNoteChangePushes } from "../../push/noteChangePushes";
 import type { ProjectAccess } from "../access";
-import { evaluateBatch, type ConfirmedResult } from "./evaluateBatch";
+import { loadEarlierResults, storeResults } from "./appliedOperations";
+import { evaluateBatch } from "./evaluateBatch";
 import { loadBatchRecords } from "./loadBatchRecords";
 
 export interface BatchOutcome {
   results: OperationResult[];
   entries: RecordEntry[];
 }
-
-const loadEarlierResults = (
-  transaction: Database,
-  project: Project,
-  operations: Operation[],
-): Promise<ConfirmedResult[]> =>
-  transaction
-    .select({ id: appliedOperations.id, status: appliedOperations.status })
-    .from(appliedOperations)
-    .where(
-      and(
-        isAnyId(
-          appliedOperations.id,
-          operations.map(({ id }) => id),
-        ),
-        eq(appliedOperations.projectId, project.id),
-      ),
-    );
-
-const storeResults = async (
-  transaction: Database,
-  project: Project,
-  results: ConfirmedResult[],
-): Promise<void> => {
-  if (results.length === 0) return;
-  await transaction.execute(sql`
-    insert into applied_operations (id, project_id, organization_id, status)
-    select id, ${project.id}, ${project.organizationId}, status
-    from json_to_recordset(${JSON.stringify(results)}) as (id uuid, status text)`);
-};
 
 /** Gives the new notes among `notes` the project's next numbers, in order. */
 const assignNoteNumbers = async (
@@ -97,18 +64,24 @@ export const commitBatch = (
     context.database,
     project.organizationId,
     async ({ transaction, storeRecords }) => {
-      const { results, newResults, changed, unchanged, versions } =
-        evaluateBatch({
-          ...(await loadBatchRecords(transaction, project, userId, operations)),
-          earlierResults: await loadEarlierResults(
-            transaction,
-            project,
-            operations,
-          ),
+      const {
+        results,
+        newResults,
+        changed,
+        unchanged,
+        versions,
+        previousNotes,
+      } = evaluateBatch({
+        ...(await loadBatchRecords(transaction, project, userId, operations)),
+        earlierResults: await loadEarlierResults(
+          transaction,
+          project.id,
           operations,
-          userId,
-          now: context.getNow().toISOString(),
-        });
+        ),
+        operations,
+        userId,
+        now: context.getNow().toISOString(),
+      });
 
       const notes = await assignNoteNumbers(
         transaction,
@@ -126,6 +99,12 @@ export const commitBatch = (
           })),
         );
       }
+      await enqueueNoteChangePushes(context, transaction, {
+        projectId: project.id,
+        actorId: userId,
+        changed,
+        previousNotes,
+      });
       return { results, entries: [...flattenRecords(stored), ...unchanged] };
     },
   );

@@ -8,7 +8,7 @@ export const formatCursor = (epoch: string, version: number): string =>
 /** Returns the version after which to pull; 0 without a cursor. */
 export const parseCursor = (
   cursor: string | undefined,
-  currentEpoch: string,
+  organization: { epoch: string; lastVersion: number },
 ): number => {
   if (!cursor) return 0;
   const [, epoch, version] = CURSOR_PATTERN.exec(cursor) ?? [];
@@ -18,7 +18,11 @@ export const parseCursor = (
       "invalid_request",
       "since is not a cursor of this server",
     );
-  if (epoch !== currentEpoch)
+  // A version that was never assigned shows a restore that kept the epoch.
+  if (
+    epoch !== organization.epoch ||
+    Number(version) > organization.lastVersion
+  )
     throw new HttpError(
       409,
       "cursor_invalid",

@@ -18,9 +18,8 @@ import type {
   NoteVersion,
 } from "@chalkline/common/schemas/records/notes";
 import type { OperationResult } from "@chalkline/common/schemas/sync";
+import type { ConfirmedResult } from "./appliedOperations";
 import type { BatchRecords } from "./loadBatchRecords";
-
-export type ConfirmedResult = Exclude<OperationResult, { status: "rejected" }>;
 
 interface Batch extends BatchRecords {
   operations: Operation[];

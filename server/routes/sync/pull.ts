@@ -27,11 +27,14 @@ export const readChangePage = async (
   limit: number,
 ): Promise<string> => {
   const [organization] = await database
-    .select({ epoch: organizations.epoch })
+    .select({
+      epoch: organizations.epoch,
+      lastVersion: organizations.lastVersion,
+    })
     .from(organizations)
     .where(eq(organizations.id, project.organizationId));
   assert(organization);
-  const afterVersion = parseCursor(since, organization.epoch);
+  const afterVersion = parseCursor(since, organization);
 
   const selectScope = (scopeId: string): SQL => sql`
     select collection, version, data from records

@@ -14,6 +14,7 @@ import type {
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import { findProjectAccess } from "../access";
+import { loadEarlierResults } from "./appliedOperations";
 import { correctOperationTimes } from "./clock";
 import { commitBatch, type BatchOutcome } from "./commitBatch";
 
@@ -37,8 +38,19 @@ const pushProjectBatch = async (
     code: "not_a_member",
     message: `user is not an active member of project ${projectId}`,
   };
+  // An operation may have committed before the removal, with its reply lost.
+  const earlierResults = await loadEarlierResults(
+    context.database,
+    projectId,
+    operations,
+  );
+  const resultsById = new Map(
+    earlierResults.map((result) => [result.id, result]),
+  );
   return {
-    results: operations.map(({ id }) => ({ id, status: "rejected", error })),
+    results: operations.map(
+      ({ id }) => resultsById.get(id) ?? { id, status: "rejected", error },
+    ),
     entries: [],
   };
 };

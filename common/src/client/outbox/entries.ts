@@ -45,6 +45,9 @@ export const outboxEntrySchema = z.discriminatedUnion("kind", [
   baseEntrySchema.extend({
     kind: z.literal("message"),
     request: messageRequestSchema,
+    pdfName: z.string().optional(),
+    /** The file of `request.pdfUrl`, until its bytes are on the server. */
+    pdfPath: z.string().optional(),
   }),
   baseEntrySchema.extend({
     kind: z.literal("report"),
@@ -54,6 +57,7 @@ export const outboxEntrySchema = z.discriminatedUnion("kind", [
 
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 export type SaveEntry = Extract<OutboxEntry, { kind: "save" }>;
+export type MessageEntry = Extract<OutboxEntry, { kind: "message" }>;
 export type RequestEntry = Exclude<OutboxEntry, SaveEntry>;
 
 /** An entry without the fields that the outbox fills in. */
@@ -68,6 +72,26 @@ export const getUnconfirmedOperations = (entry: SaveEntry): Operation[] =>
   entry.operations.filter(
     ({ id }) => !entry.confirmedOperationIds.includes(id),
   );
+
+/** Returns the files whose metadata the server has confirmed. */
+export const getConfirmedPhotoFiles = (entry: SaveEntry): PhotoFile[] =>
+  entry.photoFiles.filter(({ photoId }) =>
+    getUnconfirmedOperations(entry).every(
+      ({ type, payload }) => type !== "photo.save" || payload.id !== photoId,
+    ),
+  );
+
+export const clearFailure = (entry: OutboxEntry): OutboxEntry =>
+  isSaveEntry(entry)
+    ? {
+        ...entry,
+        failure: null,
+        photoFiles: entry.photoFiles.map(({ photoId, path }) => ({
+          photoId,
+          path,
+        })),
+      }
+    : { ...entry, failure: null };
 
 /** Returns the notes that must be on the server before `entry` can be. */
 export const getEntryNoteIds = (entry: OutboxEntry): string[] => {

@@ -22,14 +22,16 @@ export interface OutboxState {
 /** Returns the changed entry, the same entry to keep it, or `null` to delete it. */
 type EntryUpdater = (entry: OutboxEntry) => OutboxEntry | null;
 
+type UnnumberedEntry = NewEntry & Pick<OutboxEntry, "projectName" | "queuedAt">;
+
 export interface Outbox {
   store: StoreApi<OutboxState>;
   getEntries: () => readonly OutboxEntry[];
   load: () => Promise<void>;
   /** Stores the entry in one write; rejects, and queues nothing, when that fails. */
-  addEntry: (
-    entry: NewEntry & Pick<OutboxEntry, "projectName" | "queuedAt">,
-  ) => Promise<void>;
+  addEntry: (entry: UnnumberedEntry) => Promise<void>;
+  /** Queues entries ahead of all others, under negative sequence numbers. */
+  prependEntries: (entries: UnnumberedEntry[]) => Promise<void>;
   /** Also deletes a save that has nothing left to send. */
   updateEntries: (updateEntry: EntryUpdater) => Promise<void>;
 }
@@ -59,28 +61,46 @@ export const createOutbox = (
     storage
       .setItem(getKey(entry), JSON.stringify(entry))
       .catch(throwStorageError);
+  const writeNewEntry = async (
+    newEntry: UnnumberedEntry,
+    sequence: number,
+  ): Promise<OutboxEntry> => {
+    const entry = outboxEntrySchema.parse({
+      ...newEntry,
+      sequence,
+      failure: null,
+    });
+    await writeEntry(entry);
+    return entry;
+  };
 
   return {
     store,
     getEntries,
     load: async () => {
       const values = await readValuesByPrefix(storage, keyPrefix);
-      const entries = values.map((value) =>
-        outboxEntrySchema.parse(JSON.parse(value)),
-      );
-      lastSequence = entries.at(-1)?.sequence ?? 0;
+      const entries = values
+        .map((value) => outboxEntrySchema.parse(JSON.parse(value)))
+        .sort((a, b) => a.sequence - b.sequence);
+      lastSequence = Math.max(0, entries.at(-1)?.sequence ?? 0);
       store.setState({ entries });
     },
     addEntry: (newEntry) =>
       writeLock.runExclusive(async () => {
         lastSequence += 1;
-        const entry = outboxEntrySchema.parse({
-          ...newEntry,
-          sequence: lastSequence,
-          failure: null,
-        });
-        await writeEntry(entry);
+        const entry = await writeNewEntry(newEntry, lastSequence);
         store.setState({ entries: [...getEntries(), entry] });
+      }),
+    prependEntries: (newEntries) =>
+      writeLock.runExclusive(async () => {
+        const firstSequence =
+          Math.min(0, getEntries()[0]?.sequence ?? 0) - newEntries.length;
+        const entries = await Promise.all(
+          newEntries.map((entry, index) =>
+            writeNewEntry(entry, firstSequence + index),
+          ),
+        );
+        store.setState({ entries: [...entries, ...getEntries()] });
       }),
     updateEntries: (updateEntry) =>
       writeLock.runExclusive(async () => {

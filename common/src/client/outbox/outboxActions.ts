@@ -4,6 +4,8 @@ import type { OperationInput } from "../../schemas/operations";
 import { RefusalError } from "../errors";
 import { collectDependents } from "./dependencies";
 import {
+  clearFailure,
+  getConfirmedPhotoFiles,
   isSaveEntry,
   type NewEntry,
   type OutboxEntry,
@@ -37,18 +39,6 @@ export interface OutboxActions {
   discardEntry: (sequence: number) => Promise<void>;
 }
 
-const clearFailure = (entry: OutboxEntry): OutboxEntry =>
-  isSaveEntry(entry)
-    ? {
-        ...entry,
-        failure: null,
-        photoFiles: entry.photoFiles.map(({ photoId, path }) => ({
-          photoId,
-          path,
-        })),
-      }
-    : { ...entry, failure: null };
-
 export const createOutboxActions = (
   { outbox, replicaClient, getNow }: SenderContext,
   userId: string,
@@ -77,20 +67,14 @@ export const createOutboxActions = (
   };
 
   /** The server has these photos' metadata, and would wait for their bytes forever. */
-  const enqueueRefusedPhotoDeletion = async ({
-    projectId,
-    noteId,
-    title,
-    photoFiles,
-  }: SaveEntry): Promise<void> => {
-    const operations = photoFiles
-      .filter(({ isRefused }) => isRefused)
-      .map(({ photoId }) => ({
-        id: createUuid(),
-        projectId,
-        type: "photo.delete" as const,
-        payload: { id: photoId },
-      }));
+  const enqueuePhotoDeletion = async (entry: SaveEntry): Promise<void> => {
+    const { projectId, noteId, title } = entry;
+    const operations = getConfirmedPhotoFiles(entry).map(({ photoId }) => ({
+      id: createUuid(),
+      projectId,
+      type: "photo.delete" as const,
+      payload: { id: photoId },
+    }));
     if (operations.length === 0 || !findProjectName(projectId)) return;
     await addEntry({
       kind: "save",
@@ -146,8 +130,11 @@ export const createOutboxActions = (
       await outbox.updateEntries((entry) =>
         discardedEntries.has(entry.sequence) ? null : entry,
       );
-      for (const entry of [...discardedEntries.values()].filter(isSaveEntry)) {
-        await enqueueRefusedPhotoDeletion(entry);
+      for (const entry of discardedEntries.values()) {
+        if (entry.kind === "message" && entry.pdfPath)
+          await photoStorage.deleteFile(entry.pdfPath);
+        if (!isSaveEntry(entry)) continue;
+        await enqueuePhotoDeletion(entry);
         await Promise.all(
           entry.photoFiles.map(({ path }) => photoStorage.deleteFile(path)),
         );

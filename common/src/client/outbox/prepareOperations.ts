@@ -40,7 +40,6 @@ export const prepareOperations = (
     ...records,
     get: (collection, id) =>
       noteRecords.get(collection, id) ?? records.get(collection, id),
-
     getByNote: noteRecords.getByNote,
   };
 

@@ -25,6 +25,7 @@ export const createOperationPusher = ({
   outbox,
   replicaClient,
   getNow,
+  runAttempt,
 }: SenderContext): (() => Promise<void>) => {
   /** Notes with an operation that fails even alone; they go after the others. */
   const deferredNoteIds = new Set<string>();
@@ -121,7 +122,7 @@ export const createOperationPusher = ({
     }
   };
 
-  return async () => {
+  const sendBatches = async (): Promise<void> => {
     for (let batch = takeBatch(); batch; batch = takeBatch()) {
       try {
         await sendBatch(batch);
@@ -136,4 +137,6 @@ export const createOperationPusher = ({
     batchSize = MAX_SYNC_OPERATIONS;
     internalErrorCount = 0;
   };
+
+  return () => runAttempt(sendBatches);
 };

@@ -18,6 +18,7 @@ const listReadyRequests = (entries: readonly OutboxEntry[]): RequestEntry[] => {
   const unblockedEntries = new Set(getUnblockedEntries(entries));
   return [...unblockedEntries]
     .filter((entry) => !isSaveEntry(entry))
+    .filter((request) => !(request.kind === "message" && request.pdfPath))
     .filter((request) => {
       const needsPhotos =
         request.kind === "forward" && !request.request.skipsPendingPhotos;
@@ -67,6 +68,7 @@ export const sendRequests = async (
   kind: RequestEntry["kind"],
 ): Promise<void> => {
   const { outbox, replicaClient } = context;
+  if (!outbox.getEntries().some((entry) => entry.kind === kind)) return;
   const findNextRequest = (): RequestEntry | undefined =>
     kind === "message" && !replicaClient.socket.isOpen()
       ? undefined

@@ -8,4 +8,6 @@ export interface SenderContext {
   outbox: Outbox;
   replicaClient: ReplicaClient;
   getNow: () => Date;
+  /** Runs requests and the recording of their results, never during `requeueAfterRestore`. */
+  runAttempt: (attempt: () => Promise<void>) => Promise<void>;
 }

@@ -1,8 +1,9 @@
 import type { ErrorBody } from "../../schemas/errors";
 import { uploadResponseSchema } from "../../schemas/media";
+import type { NotePhoto } from "../../schemas/records/notes";
 import { RefusalError, toErrorBody, TransientError } from "../errors";
 import {
-  getUnconfirmedOperations,
+  getConfirmedPhotoFiles,
   isSaveEntry,
   type OutboxEntry,
   type PhotoFile,
@@ -18,6 +19,8 @@ export interface PhotoStorage {
   deleteFile: (path: string) => Promise<void>;
   /** Takes over a file that the server now has, to cache or delete it. */
   releaseFile: (file: PhotoFile, projectId: string) => Promise<void>;
+  /** Takes the best copy of a photo back for upload; `null` when the device has none. */
+  reclaimFile: (photo: NotePhoto) => Promise<PhotoFile | null>;
 }
 
 interface Upload {
@@ -27,21 +30,15 @@ interface Upload {
 
 /** A photo's bytes follow once its metadata is confirmed. */
 const listReadyUploads = (entries: readonly OutboxEntry[]): Upload[] =>
-  entries.filter(isSaveEntry).flatMap((entry) => {
-    const unconfirmedPhotoIds = getUnconfirmedOperations(entry).flatMap(
-      ({ type, payload }) => (type === "photo.save" ? [payload.id] : []),
-    );
-    return entry.photoFiles
-      .filter(
-        (file) =>
-          !file.isRefused && !unconfirmedPhotoIds.includes(file.photoId),
-      )
-      .map((file) => ({ entry, file }));
-  });
+  entries.filter(isSaveEntry).flatMap((entry) =>
+    getConfirmedPhotoFiles(entry)
+      .filter(({ isRefused }) => !isRefused)
+      .map((file) => ({ entry, file })),
+  );
 
 /** Returns a function that uploads queued photos until none is left or one fails. */
 export const createPhotoUploader = (
-  { api, outbox, replicaClient }: SenderContext,
+  { api, outbox, replicaClient, runAttempt }: SenderContext,
   photoStorage: PhotoStorage,
 ): (() => Promise<void>) => {
   const failureCounts = new Map<string, number>();
@@ -116,7 +113,8 @@ export const createPhotoUploader = (
           }
         : { ...entry, photoFiles };
     });
-    if (!failure)
+    // Discard deletes the file, also during its upload.
+    if (!failure && (await photoStorage.hasFile(upload.file.path)))
       await photoStorage.releaseFile(upload.file, upload.entry.projectId);
   };
 
@@ -140,7 +138,7 @@ export const createPhotoUploader = (
         0,
         concurrency - transfers.size,
       )) {
-        const transfer = uploadPhoto(upload)
+        const transfer = runAttempt(() => uploadPhoto(upload))
           .catch((error: unknown) => {
             recordFailure(upload.file, error);
             errors.push(error);

@@ -1,0 +1,104 @@
+import { v4 as createUuid } from "uuid";
+import type { Note } from "../../schemas/records/notes";
+import {
+  clearFailure,
+  isSaveEntry,
+  type NewEntry,
+  type OutboxEntry,
+  type SaveEntry,
+} from "./entries";
+import {
+  dropLostReferences,
+  listLostPhotos,
+  rebuildNote,
+  rebuildPhotoSave,
+  type RestoreDiff,
+} from "./lostRecords";
+import type { Outbox } from "./outbox";
+import type { PhotoStorage } from "./uploadPhotos";
+
+/** What a restored server answers to an entry that names a record that it lost. */
+const LOST_RECORD_CODES = ["not_found", "invalid_reference"];
+
+interface RequeueContext extends RestoreDiff {
+  outbox: Outbox;
+  photoStorage: PhotoStorage;
+  projectId: string;
+  userId: string;
+  now: Date;
+}
+
+const buildEntry = async (
+  context: RequeueContext,
+  note: Note,
+): Promise<NewEntry<SaveEntry>> => {
+  const { restored, photoStorage, projectId, userId } = context;
+  const lostPhotos = listLostPhotos(context, note.id, userId);
+  const files = await Promise.all(lostPhotos.map(photoStorage.reclaimFile));
+  const photos = lostPhotos.filter((_, index) => files[index]);
+  const isNoteLost =
+    note.authorId === userId && !restored.get("notes", note.id);
+  const inputs = isNoteLost
+    ? rebuildNote(context, note, photos)
+    : photos.map(rebuildPhotoSave);
+  return {
+    kind: "save",
+    projectId,
+    noteId: note.id,
+    title: note.title,
+    operations: inputs.map((input) => ({
+      ...input,
+      id: createUuid(),
+      projectId,
+    })),
+    confirmedOperationIds: [],
+    photoFiles: files.filter((file) => file !== null),
+  };
+};
+
+/**
+ * Queues the user's notes and cached photos that a restored server lacks,
+ * ahead of the entries that may depend on them. Every operation in them is
+ * idempotent, so an interrupted run is simply repeated.
+ */
+export const requeueAfterRestore = async (
+  context: RequeueContext,
+): Promise<void> => {
+  const { previous, restored, outbox, projectId, now } = context;
+  const newEntries: NewEntry<SaveEntry>[] = [];
+  for (const note of previous.getAll("notes")) {
+    const entry = await buildEntry(context, note);
+    if (entry.operations.length > 0) newEntries.push(entry);
+  }
+  const projectName = restored.get("projects", projectId)?.name ?? "";
+  await outbox.prependEntries(
+    newEntries.map((entry) => ({
+      ...entry,
+      projectName,
+      queuedAt: now.toISOString(),
+    })),
+  );
+
+  // A file stays with the first entry that names it, which has its metadata.
+  const queuedPhotoIds = new Set<string>();
+  const adaptEntry = (entry: OutboxEntry): OutboxEntry => {
+    if (!isSaveEntry(entry)) return entry;
+    const photoFiles = entry.photoFiles.filter(
+      ({ photoId }) => !queuedPhotoIds.has(photoId),
+    );
+    for (const { photoId } of photoFiles) queuedPhotoIds.add(photoId);
+    return {
+      ...entry,
+      photoFiles,
+      operations: entry.operations.map((operation) =>
+        dropLostReferences(operation, restored),
+      ),
+    };
+  };
+  await outbox.updateEntries((entry) => {
+    if (entry.projectId !== projectId) return entry;
+    const isRetried =
+      entry.failure && LOST_RECORD_CODES.includes(entry.failure.code);
+    return adaptEntry(isRetried ? clearFailure(entry) : entry);
+  });
+};
