@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = "dist";
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: ["index.ts", "workers/*.worker.ts"],
+  entryPoints: ["index.ts", "finishRestore.ts", "workers/*.worker.ts"],
   outbase: ".",
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
