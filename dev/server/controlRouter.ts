@@ -10,7 +10,7 @@ interface StandIns {
   fakeMailer: FakeMailer;
   fakePushSender: FakePushSender;
   faultInjector: FaultInjector;
-  setClock: (now: Date) => void;
+  setClock: (now: Date) => Promise<void>;
 }
 
 /** The `/dev` routes, which read and steer the stand-ins from this machine only. */
@@ -41,7 +41,9 @@ export const createControlRouter = ({
       faultInjector.setFaults(z.array(faultSchema).parse(request.body));
       response.sendStatus(204);
     })
-    .put("/clock", (request, response) => {
-      setClock(z.object({ now: z.coerce.date() }).parse(request.body).now);
+    .put("/clock", async (request, response) => {
+      await setClock(
+        z.object({ now: z.coerce.date() }).parse(request.body).now,
+      );
       response.sendStatus(204);
     });

@@ -1,3 +1,4 @@
+import { enqueueAlertCheck } from "@chalkline/server/queue/alerts";
 import { createExpoPushSender } from "@chalkline/server/push/expoPushSender";
 import http from "node:http";
 import path from "node:path";
@@ -73,8 +74,10 @@ export const startDevServer = async (
     getNow: () => new Date(Date.now() + clockOffsetMs),
   });
 
-  const setClock = (now: Date): void => {
+  const setClock = async (now: Date): Promise<void> => {
     clockOffsetMs = now.getTime() - Date.now();
+    // Alerts due at the new time go out without waiting for the recurring job.
+    await enqueueAlertCheck(server.context, server.context.database);
   };
   const controlApp = express().use(
     "/dev",

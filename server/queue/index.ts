@@ -1,3 +1,4 @@
+import { startAlertWorkers } from "./alerts";
 import { startReportWorker } from "./reports";
 import { startForwardWorkers } from "./forwards";
 import { startDeletionWorkers } from "./deletions";
@@ -16,4 +17,5 @@ export const startJobWorkers = async (
   await startDeletionWorkers(context);
   await startForwardWorkers(context);
   await startReportWorker(context);
+  await startAlertWorkers(context);
 };

@@ -1,3 +1,4 @@
+import { useLocalAlerts } from "@app/features/Schedule/hooks/useLocalAlerts";
 import { useLogoPrefetch } from "@app/features/Reports/hooks/useLogoPrefetch";
 import { useNotificationTaps } from "@app/features/Notifications/hooks/useNotificationTaps";
 import { useDeviceRegistration } from "@app/features/Notifications/hooks/useNotificationPermission";
@@ -17,5 +18,6 @@ export const SessionEffects = (): null => {
   useDeviceRegistration();
   useNotificationTaps();
   useLogoPrefetch();
+  useLocalAlerts();
   return null;
 };

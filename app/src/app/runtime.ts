@@ -1,3 +1,4 @@
+import { rescheduleAlerts } from "@app/features/Schedule/services/rescheduleAlerts";
 import { TransientError } from "@chalkline/common/client/errors";
 import type { DeviceServices } from "@app/device/services";
 import { createLocalDatabase } from "@app/storage/database";
@@ -173,7 +174,12 @@ export const createAppRuntime = (device: DeviceServices): AppRuntime => {
     },
     syncInBackground: async () => {
       await start();
-      return store.getState().session?.client.syncNow() ?? completeSignOut();
+      const { session } = store.getState();
+      const currentUser = user.store.getState();
+      if (!session || !currentUser) return completeSignOut();
+      const isSynced = await session.client.syncNow();
+      await rescheduleAlerts(session, currentUser);
+      return isSynced;
     },
   };
 };
