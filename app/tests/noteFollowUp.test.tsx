@@ -7,7 +7,7 @@ import {
 import { createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField, launchApp, pressControl, waitForSync } from "./support/app";
 
 let server;
@@ -208,7 +208,8 @@ describe("conflicts", () => {
   it("restores the losing edit from History", async () => {
     const phone = await loseConflict();
 
-    await pressControl("Restore");
+    const [newestRestoreButton] = await screen.findAllByLabelText("Restore");
+    await fireEvent.press(newestRestoreButton);
 
     await screen.findByText("Earlier version restored");
     expect((await syncAndPull(phone)).notes).toMatchObject([

@@ -53,16 +53,21 @@ const getTopLayer = () => {
   return overlay ? within(overlay) : screen;
 };
 
-/** Waits for an enabled control with that accessibility label or text, and presses it. */
-export const pressControl = async (name: string | RegExp) => {
-  const control = await waitFor(() => {
+/** Waits for the last enabled control with that accessibility label or text. */
+const findControl = (name: string | RegExp) =>
+  waitFor(() => {
     const layer = getTopLayer();
     const element =
-      layer.queryAllByLabelText(name).at(-1) ?? layer.getAllByText(name).at(-1);
+      layer.queryAllByLabelText(name).at(-1) ??
+      layer.queryAllByText(name).at(-1);
+    // A failing `getBy` query would print the whole tree on every poll.
+    if (!element) throw new Error(`No control has the label or text ${name}`);
     expect(element).toBeEnabled();
     return element;
   });
-  await fireEvent.press(control);
+
+export const pressControl = async (name: string | RegExp) => {
+  await fireEvent.press(await findControl(name));
 };
 
 /** Replaces the text of the field with that label. */
