@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { LibraryItemInput } from "@chalkline/common/schemas/library";
+import type { OperationInput } from "@chalkline/common/schemas/operations";
 import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import type { AxiosResponse } from "axios";
 import { requireSuccess } from "./http";
@@ -64,3 +65,18 @@ export const uploadAttachment = async (
   );
   return url;
 };
+
+export const deleteLibraryItem = (
+  user: TestUser,
+  projectId: string,
+  itemId: string,
+): Promise<AxiosResponse> =>
+  user.http.delete(`/projects/${projectId}/library-items/${itemId}`);
+
+export const buildLinkSave = (
+  noteId: string,
+  libraryItemId: string,
+): OperationInput => ({
+  type: "link.save",
+  payload: { id: randomUUID(), noteId, libraryItemId },
+});

@@ -42,14 +42,25 @@ export const filterItemsByKind = (
   return itemsByKind;
 };
 
-/** Returns `preferredKind`, unless only another kind's tab has something to show. */
-export const getKindWithItems = (
+export interface TabChoice {
+  kind: LibraryKind;
+  /** Identifies the query and filter under which the user chose the tab. */
+  searchKey?: string;
+}
+
+/** A new search moves to a tab with results; a tab chosen since then stays, even if empty. */
+export const getVisibleKind = (
   itemsByKind: ItemsByKind,
-  preferredKind: LibraryKind,
-): LibraryKind =>
-  [preferredKind, ...LIBRARY_KINDS].find(
-    (kind) => itemsByKind[kind].length > 0,
-  ) ?? preferredKind;
+  choice: TabChoice,
+  searchKey: string,
+): LibraryKind => {
+  if (choice.searchKey === searchKey) return choice.kind;
+  return (
+    [choice.kind, ...LIBRARY_KINDS].find(
+      (kind) => itemsByKind[kind].length > 0,
+    ) ?? choice.kind
+  );
+};
 
 /** Returns the deleted items, the most recently deleted first. */
 export const listDeletedItems = (records: RecordReader): LibraryItem[] =>

@@ -1,8 +1,11 @@
+import isEqual from "fast-deep-equal";
 import type { TFunction } from "i18next";
 import { diffFields } from "../drafts/buildDraftOperations";
 import type { RecordReader } from "../records/recordIndex";
 import {
+  libraryItemInputSchema,
   MAX_LIBRARY_TITLE_LENGTH,
+  type LibraryItemInput,
   type LibraryScope,
 } from "../schemas/library";
 import type { LibraryItem, LibraryKind } from "../schemas/records/library";
@@ -119,6 +122,9 @@ export const createTemplateValues = (
   };
 };
 
+const parseContent = (values: ItemFormValues): LibraryItemInput | undefined =>
+  libraryItemInputSchema.safeParse({ ...values, baseVersion: 0 }).data;
+
 export interface EditConflict {
   /** What happened to the item, in the user's words. */
   message: string;
@@ -136,6 +142,12 @@ export const findEditConflict = (
 ): EditConflict | null => {
   if (!item || item.version === baseValues.baseVersion) return null;
   const latestValues = getItemValues(item);
+  // The newer version is the user's own save, whose response was lost.
+  if (
+    !item.deletedAt &&
+    isEqual(parseContent(values), parseContent(latestValues))
+  )
+    return null;
   const { changes } = diffFields(baseValues, latestValues);
   const fields = LABELED_FIELDS.filter((field) => field in changes)
     .map((field) => t(`library.fields.${field}`))

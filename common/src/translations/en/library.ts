@@ -27,6 +27,7 @@ export const library = {
   list: {
     tag: "WBS tag",
     allTags: "All tags",
+    scope: "Scope",
     allScopes: "Project and company",
     noMatch: "Nothing matches",
     noMatchHint: "Try fewer words, or clear the search and filters.",
@@ -81,7 +82,6 @@ export const library = {
     megabytes: "{{size, number}} MB",
     attach: "Attach a file",
     limit: "One file of up to 50 MB",
-    remove: "Remove the attachment",
     uploading: "Uploading… {{percent}}%",
     downloading: "Downloading… {{percent}}%",
     downloaded: "Available offline",

@@ -25,6 +25,7 @@ export const library: typeof english.library = {
   list: {
     tag: "Etiqueta EDT",
     allTags: "Todas las etiquetas",
+    scope: "Ámbito",
     allScopes: "Proyecto y empresa",
     noMatch: "No hay coincidencias",
     noMatchHint: "Prueba con menos palabras o borra la búsqueda y los filtros.",
@@ -79,7 +80,6 @@ export const library: typeof english.library = {
     megabytes: "{{size, number}} MB",
     attach: "Adjuntar un archivo",
     limit: "Un archivo de hasta 50 MB",
-    remove: "Quitar el archivo adjunto",
     uploading: "Subiendo… {{percent}} %",
     downloading: "Descargando… {{percent}} %",
     downloaded: "Disponible sin conexión",

@@ -68,8 +68,9 @@ export const createAttachmentStore = ({
     controller.abort();
   });
 
-  const isMissing = async ({ path }: Attachment): Promise<boolean> =>
-    (await files.getByteCount(path)) === null;
+  // A file of another size, such as a Wi-Fi login page, is not the attachment.
+  const isMissing = async ({ path, byteCount }: Attachment): Promise<boolean> =>
+    (await files.getByteCount(path)) !== byteCount;
 
   const setProgress = (path: string, fraction: number | undefined): void => {
     store.setState(({ progressByPath }) => ({
@@ -96,6 +97,11 @@ export const createAttachmentStore = ({
         onProgress?.(fraction);
       },
     });
+    if (await isMissing(attachment))
+      throw new TransientError(
+        "unreachable",
+        `Download of ${mediaUrl} does not have byteCount ${attachment.byteCount}`,
+      );
   };
 
   const downloadAttachment = (

@@ -10,10 +10,10 @@ import { useSharedStyles } from "@app/theme/useSharedStyles";
 import {
   EMPTY_LIBRARY_FILTER,
   filterItemsByKind,
-  getKindWithItems,
+  getVisibleKind,
+  type TabChoice,
 } from "@chalkline/common/library/filterItems";
 import { canManageProject } from "@chalkline/common/rules/permissions";
-import type { LibraryKind } from "@chalkline/common/schemas/records/library";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,22 +36,15 @@ export const LibraryBrowser = (): ReactNode => {
   const refresh = useAction(useSession().client.refresh);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(EMPTY_LIBRARY_FILTER);
-  const [chosenTab, setChosenTab] = useState<{
-    kind: LibraryKind;
-    searchKey?: string;
-  }>({ kind: "standard" });
+  const [tabChoice, setTabChoice] = useState<TabChoice>({ kind: "standard" });
   const { items, matchedWords, isLoading } = useLibrarySearch(query);
   const itemsByKind = useMemo(
     () => filterItemsByKind(items, filter),
     [items, filter],
   );
 
-  // A new search moves to a tab with results; a tab chosen since then stays, even if empty.
   const searchKey = JSON.stringify([query, filter]);
-  const kind =
-    chosenTab.searchKey === searchKey
-      ? chosenTab.kind
-      : getKindWithItems(itemsByKind, chosenTab.kind);
+  const kind = getVisibleKind(itemsByKind, tabChoice, searchKey);
 
   const renderEmptyState = (): ReactElement => {
     if (isLoading) return <SkeletonList />;
@@ -96,7 +89,7 @@ export const LibraryBrowser = (): ReactNode => {
         itemsByKind={itemsByKind}
         selectedKind={kind}
         onSelect={(selectedKind) => {
-          setChosenTab({ kind: selectedKind, searchKey });
+          setTabChoice({ kind: selectedKind, searchKey });
         }}
       />
       <ResultList
