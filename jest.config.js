@@ -77,10 +77,13 @@ export default {
   projects: [
     createNodeProject("node", [
       "<rootDir>/{common,dev,server}/tests/**/*.test.ts",
+      "!**/tests/release/**",
     ]),
     {
-      ...createNodeProject("web", ["<rootDir>/frontend/tests/**/*.test.ts"]),
-      globalSetup: "<rootDir>/frontend/tests/support/buildWorkspace.js",
+      ...createNodeProject("web", [
+        "<rootDir>/{frontend/tests,server/tests/release}/**/*.test.ts",
+      ]),
+      globalSetup: "<rootDir>/dev/testing/buildRelease.js",
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),

@@ -1,4 +1,6 @@
-import express, { Router } from "express";
+import type { Server } from "@chalkline/server/createServer";
+import { listRoutes } from "./listRoutes";
+import express, { Router, type Express } from "express";
 import { z } from "zod";
 import { faultSchema, type FaultInjector } from "../network/faults";
 import type { FakeMailer } from "./fakeMailer";
@@ -14,12 +16,10 @@ interface StandIns {
 }
 
 /** The `/dev` routes, which read and steer the stand-ins from this machine only. */
-export const createControlRouter = ({
-  fakeMailer,
-  fakePushSender,
-  faultInjector,
-  setClock,
-}: StandIns): Router =>
+export const createControlRouter = (
+  server: Server,
+  { fakeMailer, fakePushSender, faultInjector, setClock }: StandIns,
+): Router =>
   Router()
     .use((request, response, next) => {
       if (LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? ""))
@@ -36,6 +36,14 @@ export const createControlRouter = ({
       response.json(
         fakePushSender.sentPushes.filter(({ to }) => to === request.query.to),
       );
+    })
+    .get("/routes", (_request, response) => {
+      response.json(listRoutes((server.handleRequest as Express).router));
+    })
+    .post("/jobs/:name", async (request, response) => {
+      response.json({
+        id: await server.context.jobs.send(request.params.name, {}),
+      });
     })
     .put("/faults", (request, response) => {
       faultInjector.setFaults(z.array(faultSchema).parse(request.body));

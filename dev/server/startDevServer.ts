@@ -81,7 +81,7 @@ export const startDevServer = async (
   };
   const controlApp = express().use(
     "/dev",
-    createControlRouter({
+    createControlRouter(server, {
       fakeMailer,
       fakePushSender,
       faultInjector,

@@ -32,6 +32,12 @@ export const router = createBrowserRouter(
             { index: true, Component: DashboardPage },
             { path: "notes", Component: NotesPage },
             { path: "notes/:noteId", Component: NoteDetailPage },
+            {
+              path: "library/:itemId?",
+              lazy: async () => ({
+                Component: (await import("./pages/Library")).LibraryPage,
+              }),
+            },
             { path: "reports", Component: ReportsPage },
             {
               path: "reports/:reportId",

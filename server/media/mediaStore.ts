@@ -1,4 +1,12 @@
-import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
 
@@ -15,6 +23,8 @@ export interface MediaStore {
   ) => Promise<void>;
   read: (key: string) => Promise<Buffer>;
   openStream: (key: string) => Promise<{ stream: Readable; byteCount: number }>;
+  listKeys: () => Promise<string[]>;
+  getModificationTime: (key: string) => Promise<Date>;
   /** Succeeds when the key does not exist. */
   delete: (key: string) => Promise<void>;
 }
@@ -46,6 +56,18 @@ export const createDirectoryMediaStore = (
       const { size } = await file.stat();
       return { stream: file.createReadStream(), byteCount: size };
     },
+    listKeys: async () => {
+      await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
+      const subdirectories = (await readdir(rootDirectory)).filter((name) =>
+        /^[0-9a-f]{2}$/.test(name),
+      );
+      return (
+        await Promise.all(
+          subdirectories.map((name) => readdir(path.join(rootDirectory, name))),
+        )
+      ).flat();
+    },
+    getModificationTime: async (key) => (await stat(getPath(key))).mtime,
     delete: deleteFile,
   };
 };

@@ -1,3 +1,4 @@
+import { startMediaCleanupWorker } from "./mediaCleanup";
 import { startAlertWorkers } from "./alerts";
 import { startReportWorker } from "./reports";
 import { startForwardWorkers } from "./forwards";
@@ -18,4 +19,5 @@ export const startJobWorkers = async (
   await startForwardWorkers(context);
   await startReportWorker(context);
   await startAlertWorkers(context);
+  await startMediaCleanupWorker(context);
 };

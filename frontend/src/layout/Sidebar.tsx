@@ -1,3 +1,4 @@
+import { LibraryBig } from "lucide-react";
 import { canInspect } from "@chalkline/common/rules/permissions";
 import { FileText } from "lucide-react";
 import { CircleUser } from "lucide-react";
@@ -90,6 +91,11 @@ const ProjectLinks = (): ReactNode => {
           icon={CalendarDays}
           label={t("common.tabs.schedule")}
           to={`${basePath}/schedule`}
+        />
+        <SidebarLink
+          icon={LibraryBig}
+          label={t("common.tabs.library")}
+          to={`${basePath}/library`}
         />
       </nav>
     </>
