@@ -1,6 +1,5 @@
 import type { SkipReason } from "@chalkline/common/schemas/scheduleImport";
-import { isValid } from "date-fns/isValid";
-import { parseISO } from "date-fns/parseISO";
+import { z } from "zod";
 
 /** The trimmed text of a Task element's children; "" for a missing one. */
 export type TaskFields = Record<
@@ -62,8 +61,8 @@ const parseLevel = ({ OutlineLevel }: TaskFields): number =>
 
 /** Returns the leading `YYYY-MM-DD`, or "" unless that is a calendar date. */
 const parseDate = (text: string): string => {
-  const date = /^\d{4}-\d{2}-\d{2}/.exec(text)?.[0] ?? "";
-  return isValid(parseISO(date)) ? date : "";
+  const date = text.slice(0, "YYYY-MM-DD".length);
+  return z.regexes.date.test(date) ? date : "";
 };
 
 /** True for a blank row and for the project summary row. */

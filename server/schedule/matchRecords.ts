@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { groupBy } from "@chalkline/common/schedule/groupBy";
 import type {
   Activity,
   Stage,
@@ -29,24 +30,19 @@ const matchStages = (
   const getNameKey = (parentId: string | null, name: string): string =>
     `${parentId ?? ""}/${normalizeText(name)}`;
   const storedByUid = indexByUid(storedStages);
-  const manualStages = new Map(
+  const manualStages = groupBy(
     storedStages
       .filter(({ externalUid }) => externalUid === null)
-      .map((stage) => [getNameKey(stage.parentId, stage.name), stage]),
+      .sort((a, b) => a.order - b.order),
+    ({ parentId, name }) => getNameKey(parentId, name),
   );
   const idsByUid = new Map<string | null, string>();
-
-  const adoptManualStage = (nameKey: string): Stage | undefined => {
-    const stage = manualStages.get(nameKey);
-    manualStages.delete(nameKey);
-    return stage;
-  };
 
   return rows.map(({ parentUid, ...row }) => {
     const parentId = idsByUid.get(parentUid) ?? null;
     const stored =
       storedByUid.get(row.externalUid) ??
-      adoptManualStage(getNameKey(parentId, row.name));
+      manualStages.get(getNameKey(parentId, row.name))?.shift();
     const id = stored?.id ?? randomUUID();
     idsByUid.set(row.externalUid, id);
     return {

@@ -344,6 +344,21 @@ describe("re-importing", () => {
     expect(stages).toContainEqual(other);
   });
 
+  it("adopts manual stages of the same name in their order", async () => {
+    const first = await createStage(manager, project.id, { name: "Floor" });
+    const second = await createStage(manager, project.id, { name: "Floor" });
+
+    await runImport([
+      buildTask(4, "Floor"),
+      buildTask(5, "Screed", 2),
+      buildTask(6, "Floor"),
+      buildTask(7, "Tiles", 2),
+    ]);
+
+    expect((await findByName("activities", "Screed")).stageId).toBe(first.id);
+    expect((await findByName("activities", "Tiles")).stageId).toBe(second.id);
+  });
+
   it("gives a task that returns its guidance links back", async () => {
     const item = await createLibraryItem(manager, project.id);
     await manager.http.put(

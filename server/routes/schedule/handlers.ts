@@ -7,6 +7,7 @@ import type { Request } from "express";
 import { listPushedDeliveries } from "../../alerts/pushAlerts";
 import type { ServerContext } from "../../context";
 import { writeRecords } from "../../database/writeRecords";
+import { enqueueAlertCheck } from "../../queue/alerts";
 import type { Outline } from "../../schedule/buildOutline";
 import { storeGuidanceLink } from "../../schedule/guidanceLinks";
 import { applyImport, planImport } from "../../schedule/importSchedule";
@@ -72,11 +73,15 @@ export const createScheduleHandlers = (
         );
         return;
       }
-      response.json(
-        await writeRecords(database, project.organizationId, (writer) =>
-          applyImport(writer, project.id, outline, getNow()),
-        ),
+      const summary = await writeRecords(
+        database,
+        project.organizationId,
+        async (writer) => {
+          await enqueueAlertCheck(context, writer.transaction, project.id);
+          return applyImport(writer, project.id, outline, getNow());
+        },
       );
+      response.json(summary);
     },
 
     listPushedAlerts: async (request, response) => {
