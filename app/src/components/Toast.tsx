@@ -9,8 +9,8 @@ import Toast, {
 } from "react-native-toast-message";
 import { useOverlayStyles } from "./styles/useOverlayStyles";
 
-// Below the header, clear of its buttons and of the main action at the bottom.
-const TOP_OFFSET = 64;
+// Within reach of the thumb, but clear of the tab bar and the floating button.
+const BOTTOM_OFFSET = 148;
 
 export interface ToastAction {
   label: string;
@@ -73,7 +73,8 @@ const TOAST_CONFIG: ToastConfig = {
 export const ToastHost = (): ReactNode => (
   <Toast
     config={TOAST_CONFIG}
-    topOffset={useSafeAreaInsets().top + TOP_OFFSET}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
   />
 );
 

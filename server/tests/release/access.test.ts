@@ -272,7 +272,7 @@ const ROUTE_ROWS = [
   [
     "DELETE /projects/:id/activities/:activityId/guidance/:itemId",
     MANAGERS,
-    204,
+    200,
     async ({ http }) => http.delete(await createGuidancePath()),
   ],
   [
