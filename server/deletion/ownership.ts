@@ -1,6 +1,6 @@
 import assert from "node:assert";
 import type { OwnedOrganization } from "@chalkline/common/schemas/deletion";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import {
   isAnyId,
@@ -86,6 +86,6 @@ export const transferOwnership = async (
   });
   await transaction
     .update(organizations)
-    .set({ ownerId: successorId })
+    .set({ ownerId: successorId, ownedSince: sql`now()` })
     .where(eq(organizations.id, organization.id));
 };

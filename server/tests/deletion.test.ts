@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
+import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { requireSuccess } from "@chalkline/dev/testing/http";
 import {
   addPhoto,
@@ -15,10 +16,13 @@ import {
 } from "@chalkline/dev/testing/projects";
 import { registerTestDevice } from "@chalkline/dev/testing/push";
 import { readPdf } from "@chalkline/dev/testing/readPdf";
+import {
+  createTestReport,
+  waitForPdfUrl,
+} from "@chalkline/dev/testing/reports";
 import { findTablesContaining } from "@chalkline/dev/testing/searchDatabase";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
-import { openTestSocket } from "@chalkline/dev/testing/socket";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
 import { Client } from "pg";
 
@@ -109,25 +113,13 @@ const forwardNote = async (user, note, channels, recipients) => {
 };
 
 const issueReport = async (manager, note) => {
-  const id = randomUUID();
-  const { data } = await manager.http.post(
-    `/projects/${note.projectId}/reports`,
-    { id, filter: {}, noteIds: [note.id], webEditable: true },
-  );
+  const { id, version } = await createTestReport(manager, note.projectId, {
+    noteIds: [note.id],
+  });
   await requireSuccess(
-    manager.http.post(`/reports/${id}/issue`, { baseVersion: data.version }),
+    manager.http.post(`/reports/${id}/issue`, { baseVersion: version }),
   );
-  return waitUntil(
-    async () => (await manager.http.get(`/reports/${id}`)).data.pdfUrl,
-    JOB_TIMEOUT_MS,
-  );
-};
-
-const sendMessage = async (user, chatId, text) => {
-  const socket = await openTestSocket(server.url, user);
-  socket.send("message:send", { id: randomUUID(), chatId, text });
-  await waitUntil(() => socket.getEvents("message:new").length > 0);
-  socket.close();
+  return waitForPdfUrl(manager, id);
 };
 
 describe("a member who has used every feature", () => {
@@ -173,7 +165,10 @@ describe("a member who has used every feature", () => {
         payload: { noteId: note.id, from: "open", to: "in_progress", at },
       },
     ]);
-    await sendMessage(user, note.id, "Propped for now");
+    await sendChatMessage(server.url, user, {
+      chatId: note.id,
+      text: "Propped for now",
+    });
     await forwardNote(user, note, ["email"], [{ userId: team.manager.id }]);
     await forwardNote(
       team.manager,
@@ -446,7 +441,10 @@ describe("an organization with no other active member", () => {
       severity: "urgent",
     });
     await addPhoto(owner, note);
-    await sendMessage(owner, project.id, "Scaffold arrives Monday");
+    await sendChatMessage(server.url, owner, {
+      chatId: project.id,
+      text: "Scaffold arrives Monday",
+    });
     await forwardNote(
       owner,
       note,

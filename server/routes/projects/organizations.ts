@@ -60,7 +60,7 @@ const findOrCreateOwnOrganization = async (
     .select()
     .from(organizations)
     .where(eq(organizations.ownerId, ownerId))
-    .orderBy(organizations.id);
+    .orderBy(organizations.ownedSince);
   if (existing) return existing.id;
   const [created] = await transaction
     .insert(organizations)

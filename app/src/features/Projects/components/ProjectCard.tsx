@@ -13,6 +13,7 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useOpenNoteCount } from "../hooks/useOpenNoteCount";
 import { useProjectStyles } from "../styles/useProjectStyles";
+import { ProjectSubtitle } from "./ProjectSubtitle";
 
 export const ProjectCard = ({
   project,
@@ -45,11 +46,7 @@ export const ProjectCard = ({
           <Text variant="titleMedium" numberOfLines={3}>
             {project.name}
           </Text>
-          <Text variant="bodyMedium" numberOfLines={1} style={shared.mutedText}>
-            {[project.code, project.organizationName]
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
+          <ProjectSubtitle {...project} />
         </View>
         <View style={shared.wrappingRow}>
           <IconLabel

@@ -12,11 +12,15 @@ import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { formatDate } from "@chalkline/common/format/dates";
 import { formatTimeZone } from "@chalkline/common/format/timeZones";
 import { isAssignable } from "@chalkline/common/rules/members";
-import { canManageProject } from "@chalkline/common/rules/permissions";
+import {
+  canInspect,
+  canManageProject,
+} from "@chalkline/common/rules/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
+import { ProjectSubtitle } from "../components/ProjectSubtitle";
 import { useActiveSummary } from "../hooks/useActiveSummary";
 import { useOpenNoteCount } from "../hooks/useOpenNoteCount";
 
@@ -30,9 +34,7 @@ const ProjectFacts = (): ReactNode => {
     <Card>
       <View>
         <Text variant="titleLarge">{project.name}</Text>
-        <Text variant="bodyMedium" style={shared.mutedText}>
-          {[project.code, organizationName].filter(Boolean).join(" · ")}
-        </Text>
+        <ProjectSubtitle {...project} organizationName={organizationName} />
       </View>
       <View style={shared.tightColumn}>
         <IconLabel
@@ -85,6 +87,15 @@ export const ProjectScreen = ({
               navigation.navigate("Stats");
             }}
           />
+          {canInspect(actor) && (
+            <LinkRow
+              icon="file-document-outline"
+              title={t("reports.title")}
+              onPress={() => {
+                navigation.navigate("Reports");
+              }}
+            />
+          )}
         </Card>
         <Card isPadded={false}>
           <LinkRow
