@@ -12,6 +12,8 @@ export interface PdfContent {
   text: string;
   /** How many times an image is drawn. */
   imageCount: number;
+  /** The largest x that any text reaches, in points. */
+  maxTextX: number;
 }
 
 /** Runs pdf.js in a worker thread, because Jest's module loader cannot load it. */

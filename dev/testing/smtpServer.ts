@@ -1,3 +1,4 @@
+import type { Socket } from "node:net";
 import { simpleParser, type ParsedMail } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import { startListening } from "../network/proxy";
@@ -27,6 +28,8 @@ export interface TestSmtpServer {
     command?: Command,
   ) => void;
   acceptAddress: (address: string) => void;
+  /** While unavailable, the server cuts every connection. */
+  setAvailable: (isAvailable: boolean) => void;
   stop: () => Promise<void>;
 }
 
@@ -72,6 +75,12 @@ export const startSmtpServer = async (): Promise<TestSmtpServer> => {
   });
   // A test that kills the sender resets its connections.
   server.on("error", () => undefined);
+  const sockets = new Set<Socket>();
+  let acceptsConnections = true;
+  server.server.on("connection", (socket: Socket) => {
+    if (acceptsConnections) sockets.add(socket);
+    else socket.destroy();
+  });
   const port = await startListening(server.server);
 
   return {
@@ -89,6 +98,10 @@ export const startSmtpServer = async (): Promise<TestSmtpServer> => {
     },
     acceptAddress: (address) => {
       rejections.delete(address);
+    },
+    setAvailable: (isAvailable) => {
+      acceptsConnections = isAvailable;
+      if (!isAvailable) for (const socket of sockets) socket.destroy();
     },
     stop: async () => {
       await new Promise<void>((resolve) => {

@@ -68,7 +68,7 @@ export const renderBlocks = (
     if (block.type === "paragraph")
       return {
         ...renderText(block.spans, TEXT_STYLES.body, width),
-        preserveLeadingSpaces: true,
+
         marginBottom: BLOCK_GAP,
       };
     const items = block.items.map((item) => ({

@@ -7,65 +7,68 @@ type FontStyle = "normal" | "bold" | "italics" | "bolditalics";
 
 const require = createRequire(import.meta.url);
 
-const resolveFamily = (
-  normal: string,
+const loadFont = (specifier: string): Font =>
+  parseFont(readFileSync(require.resolve(specifier))) as Font;
+
+const createFamily = (
+  normal: Font,
   bold = normal,
   italics = normal,
   bolditalics = bold,
-): Record<FontStyle, string> => ({
-  normal: require.resolve(normal),
-  bold: require.resolve(bold),
-  italics: require.resolve(italics),
-  bolditalics: require.resolve(bolditalics),
-});
+): Record<FontStyle, Font> => ({ normal, bold, italics, bolditalics });
 
 const DEJAVU = "dejavu-fonts-ttf/ttf/DejaVuSans";
 const NOTO_SC = "@expo-google-fonts/noto-sans-sc";
 
-/** File paths by family and style, in fallback order. */
+/** In fallback order. Parsed once per thread, since that takes longer than rendering a note. */
 export const FONT_FAMILIES = {
-  text: resolveFamily(
-    `${DEJAVU}Condensed.ttf`,
-    `${DEJAVU}Condensed-Bold.ttf`,
-    `${DEJAVU}Condensed-Oblique.ttf`,
-    `${DEJAVU}Condensed-BoldOblique.ttf`,
+  text: createFamily(
+    loadFont(`${DEJAVU}Condensed.ttf`),
+    loadFont(`${DEJAVU}Condensed-Bold.ttf`),
+    loadFont(`${DEJAVU}Condensed-Oblique.ttf`),
+    loadFont(`${DEJAVU}Condensed-BoldOblique.ttf`),
   ),
   // The oblique faces lack Arabic and many symbols.
-  upright: resolveFamily(`${DEJAVU}.ttf`, `${DEJAVU}-Bold.ttf`),
-  emoji: resolveFamily(
-    "@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf",
+  upright: createFamily(
+    loadFont(`${DEJAVU}.ttf`),
+    loadFont(`${DEJAVU}-Bold.ttf`),
   ),
-  chinese: resolveFamily(
-    `${NOTO_SC}/400Regular/NotoSansSC_400Regular.ttf`,
-    `${NOTO_SC}/700Bold/NotoSansSC_700Bold.ttf`,
+  emoji: createFamily(
+    loadFont(
+      "@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf",
+    ),
+  ),
+  chinese: createFamily(
+    loadFont(`${NOTO_SC}/400Regular/NotoSansSC_400Regular.ttf`),
+    loadFont(`${NOTO_SC}/700Bold/NotoSansSC_700Bold.ttf`),
   ),
 };
-export type FontFamily = keyof typeof FONT_FAMILIES;
+type FontFamily = keyof typeof FONT_FAMILIES;
 
-export interface FontRun extends TextSpan {
-  family: FontFamily;
+type SpanStyle = Omit<TextSpan, "text">;
+
+/** Text in one font. The pieces of a run share its `style` object. */
+export interface FontRun {
+  text: string;
+  style: SpanStyle & { family: FontFamily };
 }
 
 const FALLBACK_ORDER = Object.keys(FONT_FAMILIES) as FontFamily[];
 const LATIN_TEXT_PATTERN = /^[\n -~\u00A0-\u017F–—‘’“”›]*$/;
 const EMOJI_PATTERN = /\p{Emoji_Presentation}|\uFE0F/u;
+const SHAPED_TEXT_PATTERN = /[\p{sc=Arabic}\p{Emoji_Presentation}]/u;
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
 const graphemeSegmenter = new Intl.Segmenter();
-const fontsByPath = new Map<string, Font>();
+const characterWidthsByFont = new Map<Font, Map<string, number>>();
 
-const getFontStyle = ({ isBold, isItalic }: TextSpan): FontStyle => {
+const getFontStyle = ({ isBold, isItalic }: SpanStyle): FontStyle => {
   if (isItalic) return isBold ? "bolditalics" : "italics";
   return isBold ? "bold" : "normal";
 };
 
-const openFont = (family: FontFamily, span: TextSpan): Font => {
-  const fontPath = FONT_FAMILIES[family][getFontStyle(span)];
-  const font =
-    fontsByPath.get(fontPath) ?? (parseFont(readFileSync(fontPath)) as Font);
-  fontsByPath.set(fontPath, font);
-  return font;
-};
+const getFont = (family: FontFamily, style: SpanStyle): Font =>
+  FONT_FAMILIES[family][getFontStyle(style)];
 
 const selectFamily = (grapheme: string, span: TextSpan): FontFamily => {
   if (LATIN_TEXT_PATTERN.test(grapheme)) return "text";
@@ -79,27 +82,48 @@ const selectFamily = (grapheme: string, span: TextSpan): FontFamily => {
   return (
     families.find((family) =>
       codePoints.every((codePoint) =>
-        openFont(family, span).hasGlyphForCodePoint(codePoint),
+        getFont(family, span).hasGlyphForCodePoint(codePoint),
       ),
     ) ?? "text"
   );
 };
 
+export const splitGraphemes = (text: string): string[] =>
+  Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+
 /** pdfmake has no font fallback, so each run names a family that has its glyphs. */
 export const splitFontRuns = (span: TextSpan): FontRun[] => {
-  if (LATIN_TEXT_PATTERN.test(span.text)) return [{ ...span, family: "text" }];
+  const { text, ...style } = span;
+  if (LATIN_TEXT_PATTERN.test(text))
+    return [{ text, style: { ...style, family: "text" } }];
   const runs: FontRun[] = [];
-  for (const { segment } of graphemeSegmenter.segment(span.text)) {
-    const family = selectFamily(segment, span);
+  for (const grapheme of splitGraphemes(text)) {
+    const family = selectFamily(grapheme, span);
     const lastRun = runs.at(-1);
-    if (lastRun?.family === family) lastRun.text += segment;
-    else runs.push({ ...span, text: segment, family });
+    if (lastRun?.style.family === family) lastRun.text += grapheme;
+    else runs.push({ text: grapheme, style: { ...style, family } });
   }
   return runs;
 };
 
+const sumCharacterWidths = (font: Font, text: string): number => {
+  const widths = characterWidthsByFont.get(font) ?? new Map<string, number>();
+  characterWidthsByFont.set(font, widths);
+  let sum = 0;
+  for (const character of text) {
+    if (!widths.has(character))
+      widths.set(character, font.layout(character).advanceWidth);
+    sum += widths.get(character) ?? 0;
+  }
+  return sum;
+};
+
 /** Returns the run's width as a multiple of the font size. */
-export const measureRun = (run: FontRun): number => {
-  const font = openFont(run.family, run);
-  return font.layout(run.text).advanceWidth / font.unitsPerEm;
+export const measureRun = ({ text, style }: FontRun): number => {
+  const font = getFont(style.family, style);
+  // Shaping is slow, and changes the width of most text only by its kerning.
+  const width = SHAPED_TEXT_PATTERN.test(text)
+    ? font.layout(text).advanceWidth
+    : sumCharacterWidths(font, text);
+  return width / font.unitsPerEm;
 };

@@ -41,7 +41,7 @@ const renderHeader = (
         },
       ]
     : [];
-  const minProjectWidth =
+  const projectWidth =
     CONTENT_WIDTH - REFERENCE_WIDTH - LOGO_WIDTH - 2 * COLUMN_GAP;
   return [
     {
@@ -49,24 +49,18 @@ const renderHeader = (
       columns: [
         ...logo,
         {
-          // The fixed inner width wraps a long word, which would widen a "*" column.
           width: "*",
-          columns: [
-            {
-              width: minProjectWidth,
-              stack: [
-                renderText(
-                  [{ text: projectName }],
-                  TEXT_STYLES.heading3,
-                  minProjectWidth,
-                ),
-                renderText(
-                  [{ text: projectCode ?? "" }],
-                  TEXT_STYLES.caption,
-                  minProjectWidth,
-                ),
-              ],
-            },
+          stack: [
+            renderText(
+              [{ text: projectName }],
+              TEXT_STYLES.heading3,
+              projectWidth,
+            ),
+            renderText(
+              [{ text: projectCode ?? "" }],
+              TEXT_STYLES.caption,
+              projectWidth,
+            ),
           ],
         },
         {

@@ -1,9 +1,10 @@
 import type { TextSpan } from "@chalkline/common/documents/blocks";
 import { SEVERITY_COLORS } from "@chalkline/common/theme/colors";
 import type { ContentText } from "pdfmake/interfaces";
-import { orderRunsVisually } from "./bidi";
+import { orderLinesVisually } from "./bidi";
 import { splitFontRuns, type FontRun } from "./fonts";
 import type { TextStyle } from "@chalkline/common/documents/styles";
+import { splitParagraphs, wrapParagraph } from "./wrapText";
 
 const CHIP_PADDING = "\u00A0\u00A0";
 
@@ -26,31 +27,47 @@ const prepareSpan = (span: TextSpan, { isBold }: TextStyle): TextSpan =>
 
 const renderRun = ({
   text,
-  family,
-  isBold,
-  isItalic,
-  severity,
+  style: { family, isBold, isItalic, severity },
 }: FontRun): ContentText => ({
   text,
   font: family,
-  bold: isBold,
-  italics: isItalic,
+  bold: isBold ?? false,
+  italics: isItalic ?? false,
   ...(severity && {
-    preserveLeadingSpaces: true,
     background: SEVERITY_COLORS[severity].fill,
     color: SEVERITY_COLORS[severity].text,
   }),
 });
 
-/** @param width - The width at which the text will wrap. */
+const appendLineBreak = (line: FontRun[]): FontRun[] => {
+  const { text, style } = line.at(-1) ?? {
+    text: "",
+    style: { family: "text" },
+  };
+  return [...line.slice(0, -1), { text: `${text}\n`, style }];
+};
+
+/**
+ * Wraps the text to `width` here instead of in pdfmake. Right-to-left text can
+ * be reordered only per line, and pdfmake would style and draw each word apart.
+ */
 export const renderText = (
   spans: TextSpan[],
   style: TextStyle,
   width: number,
 ): ContentText => {
   const runs = spans.flatMap((span) => splitFontRuns(prepareSpan(span, style)));
+  const lines = splitParagraphs(runs).flatMap((paragraph) =>
+    orderLinesVisually(wrapParagraph(paragraph, width / style.fontSize)),
+  );
   return {
-    text: orderRunsVisually(runs, width / style.fontSize).map(renderRun),
+    text: lines
+      .flatMap((line, index) =>
+        index < lines.length - 1 ? appendLineBreak(line) : line,
+      )
+      .map(renderRun),
+    noWrap: true,
+    preserveLeadingSpaces: true,
     fontSize: style.fontSize,
     color: style.color,
   };

@@ -1,6 +1,7 @@
 import { stat } from "node:fs/promises";
 import type { BlockDocument } from "@chalkline/common/documents/blocks";
 import pdfmake from "pdfmake";
+import type { TFontDictionary } from "pdfmake/interfaces";
 import { createDirectoryMediaStore } from "../media/mediaStore";
 import { FONT_FAMILIES } from "../pdf/fonts";
 import { buildDefinition } from "../pdf/page";
@@ -12,11 +13,8 @@ export interface PdfTask {
   outputKey: string;
 }
 
-const FONT_PATHS = Object.values(FONT_FAMILIES).flatMap((family) =>
-  Object.values(family),
-);
-
-pdfmake.setFonts(FONT_FAMILIES);
+// pdfkit accepts parsed fonts, which @types/pdfkit does not cover yet.
+pdfmake.setFonts(FONT_FAMILIES as unknown as TFontDictionary);
 pdfmake.setUrlAccessPolicy(() => false);
 
 /** Streams the PDF into the media store, and returns its size in bytes. */
@@ -30,7 +28,7 @@ const writePdf = async ({
   const imagePaths = Object.fromEntries(
     images.map(({ url, key }) => [url, mediaStore.getPath(key)]),
   );
-  const allowedPaths = new Set([...FONT_PATHS, ...Object.values(imagePaths)]);
+  const allowedPaths = new Set(Object.values(imagePaths));
   pdfmake.setLocalAccessPolicy((filePath) => allowedPaths.has(filePath));
 
   const stream = await pdfmake

@@ -1,6 +1,11 @@
 export const forward = {
   action: "Forward",
   forwardNow: "Forward now",
+  summaries: {
+    queued: "A forward is waiting to go out",
+    sent: "The last forward was sent",
+    failed: "The last forward didn't reach everyone. See below.",
+  },
   form: {
     title: "Forward note",
     preview: "Preview the PDF",

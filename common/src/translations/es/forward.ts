@@ -3,6 +3,11 @@ import type * as english from "../en/forward";
 export const forward: typeof english.forward = {
   action: "Reenviar",
   forwardNow: "Reenviar ahora",
+  summaries: {
+    queued: "Hay un reenvío pendiente de salir",
+    sent: "El último reenvío se envió",
+    failed: "El último reenvío no llegó a todos. Mira más abajo.",
+  },
   form: {
     title: "Reenviar nota",
     preview: "Vista previa del PDF",

@@ -2,11 +2,10 @@ import { Button } from "@app/components/Button";
 import { Notice } from "@app/components/Notice";
 import { Section } from "@app/components/Section";
 import { useProject } from "@app/context/ProjectContext";
-import { useNoteRecords, useOutbox, useReplica } from "@app/hooks/useReplica";
+import { useReplica } from "@app/hooks/useReplica";
 import {
   findOutdatedForward,
   getForwardRefusal,
-  groupDispatches,
   hashNoteContent,
   type DispatchGroup,
 } from "@chalkline/common/forward/rules";
@@ -15,6 +14,7 @@ import type { Note } from "@chalkline/common/schemas/records/notes";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useNoteForwards } from "../hooks/useNoteForwards";
 import { ForwardCard } from "./ForwardCard";
 import { QueuedForwardCard } from "./QueuedForwardCard";
 
@@ -54,15 +54,7 @@ const ChangedNotice = ({
 /** A note's forwards, newest first: those still on this phone, then the server's. */
 export const NoteDispatches = ({ note }: { note: Note }): ReactNode => {
   const { t } = useTranslation();
-  const groups = groupDispatches(useNoteRecords("dispatches", note.id));
-  const queuedEntries = useOutbox(({ entries }) => entries)
-    .filter((entry) => entry.kind === "forward")
-    .filter(
-      ({ noteId, request }) =>
-        noteId === note.id &&
-        !groups.some(({ forwardId }) => forwardId === request.id),
-    )
-    .reverse();
+  const { groups, queuedEntries } = useNoteForwards(note.id);
   if (groups.length === 0 && queuedEntries.length === 0) return null;
   return (
     <Section title={t("forward.list.title")}>

@@ -7,16 +7,16 @@ import { FailureNotice } from "@app/features/Sync/components/FailureNotice";
 import { useAction } from "@app/hooks/useAction";
 import { useIsOnline, useOutbox, useReplica } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
-import type { OutboxEntry } from "@chalkline/common/client/outbox/entries";
 import { getNoteSaves } from "@chalkline/common/client/outbox/syncState";
 import { formatUserName } from "@chalkline/common/format/notes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import type { ForwardEntry } from "../hooks/useNoteForwards";
 
 interface QueuedForwardProps {
-  entry: Extract<OutboxEntry, { kind: "forward" }>;
+  entry: ForwardEntry;
 }
 
 const QueueState = ({ entry }: QueuedForwardProps): ReactNode => {
