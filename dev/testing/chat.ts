@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Message, MessageRequest } from "@chalkline/common/schemas/chat";
 import type { ErrorBody } from "@chalkline/common/schemas/errors";
+import { requireSuccess } from "./http";
+import { uploadMedia } from "./notes";
 import type { TestUser } from "./serverControl";
 import { openTestSocket } from "./socket";
 import { waitUntil } from "./waitUntil";
@@ -24,4 +26,12 @@ export const sendChatMessage = async (
       .getEvents<Message>("message:new")
       .find(({ id, authorId }) => id === request.id && authorId === user.id);
   }).finally(socket.close);
+};
+
+export const PDF_BYTES = Buffer.from("%PDF-1.4\n%%EOF\n");
+
+/** Uploads PDF_BYTES, and returns the `pdfUrl` for a message. */
+export const uploadPdf = async (user: TestUser, projectId: string, fileName: string): Promise<string> => {
+  const { url } = await requireSuccess(uploadMedia(user, { projectId, kind: "pdf" }, { bytes: PDF_BYTES, fileName }));
+  return url;
 };

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { PushMessage } from "@chalkline/server/push/pushSender";
+import { runQuery } from "../database";
 import { requireSuccess } from "./http";
 import type { TestUser } from "./serverControl";
+import { waitUntil } from "./waitUntil";
 
 export interface TestDevice {
   pushToken: string;
@@ -25,4 +27,12 @@ export const registerTestDevice = async (
         user.http.get("/dev/pushes", { params: { to: pushToken } }),
       ),
   };
+};
+
+/** Resolves when every job of `queueName` has completed, so that a missing push is final. */
+export const waitForPushJobs = async (databaseUrl: string, queueName = "send-note-pushes"): Promise<void> => {
+  await waitUntil(async () => {
+    const jobs = await runQuery(databaseUrl, "select from pgboss.job where name = $1 and state <> 'completed'", [queueName]);
+    return jobs.length === 0;
+  });
 };
