@@ -1,5 +1,9 @@
 import { runQuery } from "@chalkline/dev/database";
-import { PDF_BYTES, sendChatMessage, uploadPdf } from "@chalkline/dev/testing/chat";
+import {
+  PDF_BYTES,
+  sendChatMessage,
+  uploadPdf,
+} from "@chalkline/dev/testing/chat";
 import { createNote } from "@chalkline/dev/testing/notes";
 import { createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
@@ -15,7 +19,8 @@ beforeEach(async () => {
   team = await createTeam(server);
 });
 
-const launchAsInspector = () => launchApp(server, team.inspector, team.project.id);
+const launchAsInspector = () =>
+  launchApp(server, team.inspector, team.project.id);
 
 const openProjectChat = async () => {
   const phone = await launchAsInspector();
@@ -23,7 +28,12 @@ const openProjectChat = async () => {
   return phone;
 };
 
-const sendAsManager = (text, fields = {}) => sendChatMessage(server.url, team.manager, { chatId: team.project.id, text, ...fields });
+const sendAsManager = (text, fields = {}) =>
+  sendChatMessage(server.url, team.manager, {
+    chatId: team.project.id,
+    text,
+    ...fields,
+  });
 
 const submitMessage = async (text) => {
   await fillField("Message", text);
@@ -32,16 +42,26 @@ const submitMessage = async (text) => {
 };
 
 /** The list is inverted, so the tree has the newest message first. */
-const getShownTexts = () => screen.queryAllByTestId("message-text").map(({ props }) => props.children).reverse();
+const getShownTexts = () =>
+  screen
+    .queryAllByTestId("message-text")
+    .map(({ props }) => props.children)
+    .reverse();
 
 const expectOnServer = (expectedMessages) =>
   waitFor(async () => {
-    const { data } = await team.manager.http.get(`/projects/${team.project.id}/messages`);
+    const { data } = await team.manager.http.get(
+      `/projects/${team.project.id}/messages`,
+    );
     expect(data.messages).toMatchObject(expectedMessages);
   });
 
 const attachPdf = async ({ device }, bytes = PDF_BYTES) => {
-  device.documents.queuedPicks.push({ name: "Método.pdf", mimeType: "application/pdf", bytes });
+  device.documents.queuedPicks.push({
+    name: "Método.pdf",
+    mimeType: "application/pdf",
+    bytes,
+  });
   await pressControl("Attach a PDF");
 };
 
@@ -57,7 +77,9 @@ describe("threads", () => {
     await expectOnServer([{ chatId: note.id }]);
     await sendAsManager("Since noon", { chatId: note.id });
 
-    await waitFor(() => expect(getShownTexts()).toEqual(["Is it propped?", "Since noon"]));
+    await waitFor(() =>
+      expect(getShownTexts()).toEqual(["Is it propped?", "Since noon"]),
+    );
   });
 
   it("field case 21: shows two missed messages and a live third, in order and once", async () => {
@@ -67,7 +89,9 @@ describe("threads", () => {
     await sendAsManager("First");
     await sendAsManager("Second");
     // The catch-up fails until the third message has overtaken it.
-    phone.device.link.setFaults([{ mode: "status", route: `GET /projects/${team.project.id}/messages` }]);
+    phone.device.link.setFaults([
+      { mode: "status", route: `GET /projects/${team.project.id}/messages` },
+    ]);
     phone.device.setOnline(true);
     await waitFor(() => expect(phone.client.socket.isOpen()).toBe(true));
     await sendAsManager("Third");
@@ -76,7 +100,9 @@ describe("threads", () => {
     phone.device.link.setFaults([]);
     phone.device.setOnline(true);
 
-    await waitFor(() => expect(getShownTexts()).toEqual(["First", "Second", "Third"]));
+    await waitFor(() =>
+      expect(getShownTexts()).toEqual(["First", "Second", "Third"]),
+    );
   });
 
   it("shows a thread that was never opened, offline and after a restart", async () => {
@@ -105,6 +131,17 @@ describe("threads", () => {
     await expectOnServer([{ text: "First" }, { text: "Second" }]);
   });
 
+  it("reconnects by itself after an outage that the system did not report", async () => {
+    const { device } = await openProjectChat();
+    await screen.findByText("No messages yet");
+    device.link.setOnline(false);
+    await sendAsManager("Crane comes at nine");
+
+    device.link.setOnline(true);
+
+    expect(await screen.findByText("Crane comes at nine")).toBeOnTheScreen();
+  });
+
   it("names the limit of an overlong message, and keeps it unsent", async () => {
     await openProjectChat();
 
@@ -131,7 +168,11 @@ describe("threads", () => {
     await team.removeMember("inspector");
     await phone.client.refresh();
 
-    await waitFor(async () => expect(await phone.device.executeSql("select id from messages", [])).toEqual([]));
+    await waitFor(async () =>
+      expect(
+        await phone.device.executeSql("select id from messages", []),
+      ).toEqual([]),
+    );
   });
 });
 
@@ -140,7 +181,10 @@ describe("unread counts", () => {
     const note = await createNote(team.inspector, team.project.id);
     const { device } = await launchAsInspector();
     device.setOnline(false);
-    await sendChatMessage(server.url, team.inspector, { chatId: note.id, text: "From my other phone" });
+    await sendChatMessage(server.url, team.inspector, {
+      chatId: note.id,
+      text: "From my other phone",
+    });
     await sendAsManager("First", { chatId: note.id });
     await sendAsManager("Second", { chatId: note.id });
     await sendAsManager("Crane comes at nine");
@@ -168,19 +212,31 @@ describe("unread counts", () => {
   it("does not count what the user has read on another phone", async () => {
     await sendAsManager("First");
     await openProjectChat();
-    await waitFor(async () => expect(await runQuery(server.databaseUrl, "select from read_markers where user_id = $1", [team.inspector.id])).toHaveLength(1));
+    await waitFor(async () =>
+      expect(
+        await runQuery(
+          server.databaseUrl,
+          "select from read_markers where user_id = $1",
+          [team.inspector.id],
+        ),
+      ).toHaveLength(1),
+    );
     await screen.unmount();
     await sendAsManager("Second");
 
     await launchAsInspector();
 
-    expect(await screen.findByLabelText("Project chat (1 unread)")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText("Project chat (1 unread)"),
+    ).toBeOnTheScreen();
   });
 });
 
 describe("PDF attachments", () => {
   const receivePdf = async () => {
-    await sendAsManager("", { pdfUrl: await uploadPdf(team.manager, team.project.id, "Método.pdf") });
+    await sendAsManager("", {
+      pdfUrl: await uploadPdf(team.manager, team.project.id, "Método.pdf"),
+    });
     return openProjectChat();
   };
 
@@ -192,7 +248,11 @@ describe("PDF attachments", () => {
 
     await pressControl(label);
 
-    await waitFor(() => expect(device.documents[fileList]).toEqual([{ name: "Método.pdf", mimeType: "application/pdf", bytes: PDF_BYTES }]));
+    await waitFor(() =>
+      expect(device.documents[fileList]).toEqual([
+        { name: "Método.pdf", mimeType: "application/pdf", bytes: PDF_BYTES },
+      ]),
+    );
   });
 
   it("opens a PDF offline once it was downloaded", async () => {
@@ -231,8 +291,13 @@ describe("PDF attachments", () => {
   });
 
   it("refuses a PDF over 50 MB when it is picked", async () => {
-    await attachPdf(await openProjectChat(), Buffer.alloc(50 * 1024 * 1024 + 1));
+    await attachPdf(
+      await openProjectChat(),
+      Buffer.alloc(50 * 1024 * 1024 + 1),
+    );
 
-    expect(await screen.findByText("A PDF can be up to 50 MB.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("A PDF can be up to 50 MB."),
+    ).toBeOnTheScreen();
   });
 });

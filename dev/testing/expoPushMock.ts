@@ -20,6 +20,8 @@ export interface ExpoPushMock {
   /** Error codes to report, by push token. */
   ticketErrors: Map<string, string>;
   receiptErrors: Map<string, string>;
+  /** Tokens of another Expo project, which no request may mix with the rest. */
+  foreignTokens: Set<string>;
   /** Each send request takes the first, and fails with it. */
   queuedStatuses: number[];
   close: () => Promise<void>;
@@ -36,10 +38,17 @@ export const startExpoPushMock = async (): Promise<ExpoPushMock> => {
   const acceptedMessages: AcceptedMessage[] = [];
   const ticketErrors = new Map<string, string>();
   const receiptErrors = new Map<string, string>();
+  const foreignTokens = new Set<string>();
   const queuedStatuses: number[] = [];
 
-  const issueTicket = (message: { to: string }, authorization: string | undefined): object => {
-    const error = Buffer.byteLength(JSON.stringify(message)) > MAX_MESSAGE_BYTES ? "MessageTooBig" : ticketErrors.get(message.to);
+  const issueTicket = (
+    message: { to: string },
+    authorization: string | undefined,
+  ): object => {
+    const error =
+      Buffer.byteLength(JSON.stringify(message)) > MAX_MESSAGE_BYTES
+        ? "MessageTooBig"
+        : ticketErrors.get(message.to);
     if (error) return buildError(message.to, error);
     const receiptId = randomUUID();
     acceptedMessages.push({ ...message, receiptId, authorization });
@@ -50,9 +59,23 @@ export const startExpoPushMock = async (): Promise<ExpoPushMock> => {
     .use(express.json({ limit: "1mb" }))
     .post("/--/api/v2/push/send", (request, response) => {
       const messages = request.body as { to: string }[];
-      const status = messages.length > MAX_MESSAGES_PER_REQUEST ? 400 : queuedStatuses.shift();
+      const status =
+        messages.length > MAX_MESSAGES_PER_REQUEST
+          ? 400
+          : queuedStatuses.shift();
+      const isMixed =
+        new Set(messages.map(({ to }) => foreignTokens.has(to))).size > 1;
       if (status) response.sendStatus(status);
-      else response.json({ data: messages.map((message) => issueTicket(message, request.headers.authorization)) });
+      else if (isMixed)
+        response
+          .status(400)
+          .json({ errors: [{ code: "PUSH_TOO_MANY_EXPERIENCE_IDS" }] });
+      else
+        response.json({
+          data: messages.map((message) =>
+            issueTicket(message, request.headers.authorization),
+          ),
+        });
     })
     .post("/--/api/v2/push/getReceipts", (request, response) => {
       const { ids } = request.body as { ids: string[] };
@@ -60,7 +83,10 @@ export const startExpoPushMock = async (): Promise<ExpoPushMock> => {
         .filter(({ receiptId }) => ids.includes(receiptId))
         .map(({ receiptId, to }) => {
           const error = receiptErrors.get(to);
-          return [receiptId, error ? buildError(to, error) : { status: "ok" }] as const;
+          return [
+            receiptId,
+            error ? buildError(to, error) : { status: "ok" },
+          ] as const;
         });
       response.json({ data: Object.fromEntries(receipts) });
     });
@@ -71,6 +97,7 @@ export const startExpoPushMock = async (): Promise<ExpoPushMock> => {
     acceptedMessages,
     ticketErrors,
     receiptErrors,
+    foreignTokens,
     queuedStatuses,
     close: async () => {
       await new Promise((resolve) => server.close(resolve));

@@ -3,14 +3,19 @@ import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { startExpoPushMock } from "@chalkline/dev/testing/expoPushMock";
 import { createNote } from "@chalkline/dev/testing/notes";
 import { createTeam } from "@chalkline/dev/testing/projects";
-import { registerTestDevice, waitForPushJobs } from "@chalkline/dev/testing/push";
+import {
+  registerTestDevice,
+  waitForPushJobs,
+} from "@chalkline/dev/testing/push";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
 
 let expo, server, team, pushToken;
 beforeAll(async () => {
   expo = await startExpoPushMock();
-  server = await startTestServer({ env: { EXPO_BASE_URL: expo.url, EXPO_ACCESS_TOKEN: "test-access-token" } });
+  server = await startTestServer({
+    env: { EXPO_BASE_URL: expo.url, EXPO_ACCESS_TOKEN: "test-access-token" },
+  });
 });
 afterAll(async () => {
   await server.stop();
@@ -23,24 +28,41 @@ beforeEach(async () => {
 });
 
 const assignNote = async () => {
-  const note = await createNote(team.inspector, team.project.id, { assigneeId: team.responsible.id });
+  const note = await createNote(team.inspector, team.project.id, {
+    assigneeId: team.responsible.id,
+  });
   await waitForPushJobs(server.databaseUrl);
   return note;
 };
 
 const readReceiptsNow = async () => {
-  await runQuery(server.databaseUrl, "update pgboss.job set start_after = now() where name = 'read-push-receipts'");
+  await runQuery(
+    server.databaseUrl,
+    "update pgboss.job set start_after = now() where name = 'read-push-receipts'",
+  );
   await waitForPushJobs(server.databaseUrl, "read-push-receipts");
 };
 
 const isTokenStored = async () =>
-  (await runQuery(server.databaseUrl, "select from devices where push_token = $1", [pushToken])).length > 0;
+  (
+    await runQuery(
+      server.databaseUrl,
+      "select from devices where push_token = $1",
+      [pushToken],
+    )
+  ).length > 0;
 
 it("sends a high-priority push on the app's channel, with the access token", async () => {
   await assignNote();
 
   expect(expo.acceptedMessages).toMatchObject([
-    { to: pushToken, title: "Block A #1 Crack in beam", priority: "high", channelId: "default", authorization: "Bearer test-access-token" },
+    {
+      to: pushToken,
+      title: "Block A #1 Crack in beam",
+      priority: "high",
+      channelId: "default",
+      authorization: "Bearer test-access-token",
+    },
   ]);
 });
 
@@ -63,7 +85,10 @@ it("delivers 250 pushes within the limit of 100 per request", async () => {
 it("truncates a long text between characters, to fit 4,096 bytes", async () => {
   const note = await assignNote();
 
-  await sendChatMessage(server.url, team.inspector, { chatId: note.id, text: "🚧".repeat(2_000) });
+  await sendChatMessage(server.url, team.inspector, {
+    chatId: note.id,
+    text: "🚧".repeat(2_000),
+  });
   await waitForPushJobs(server.databaseUrl);
 
   expect(expo.acceptedMessages.at(-1).body).toMatch(/^Ivan Inspector: 🚧+…$/u);
@@ -75,6 +100,17 @@ it("sends again after a 503", async () => {
   await assignNote();
 
   expect(expo.acceptedMessages).toHaveLength(1);
+});
+
+it("delivers although another token belongs to a different Expo project", async () => {
+  const otherDevice = await registerTestDevice(
+    await server.signIn({ email: team.responsible.email }),
+  );
+  expo.foreignTokens.add(otherDevice.pushToken);
+
+  await assignNote();
+
+  expect(expo.acceptedMessages.map(({ to }) => to)).toContain(pushToken);
 });
 
 it("drops a token whose ticket says DeviceNotRegistered", async () => {

@@ -2,7 +2,7 @@ export const chat = {
   projectChat: "Project chat",
   noteChat: "Note chat",
   open: "Open chat",
-  labelWithUnread: "{{label}} ({{count, number}} unread)",
+  projectChatWithUnread: "Project chat ({{count, number}} unread)",
   unread_one: "{{count}} unread message",
   unread_other: "{{count, number}} unread messages",
   empty: "No messages yet",

@@ -1,6 +1,6 @@
 export const notifications = {
   prompt:
-    "Hear at once when a note is sent or assigned to you, or gets a reply.",
+    "Get notified when a note is sent or assigned to you, or gets a reply.",
   accept: "Notify me",
   decline: "No thanks",
   blockedByForm: "Save or discard your changes, then open the notification.",

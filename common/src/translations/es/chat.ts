@@ -4,7 +4,7 @@ export const chat: typeof english.chat = {
   projectChat: "Chat del proyecto",
   noteChat: "Chat de la nota",
   open: "Abrir chat",
-  labelWithUnread: "{{label}} ({{count, number}} sin leer)",
+  projectChatWithUnread: "Chat del proyecto ({{count, number}} sin leer)",
   unread_one: "{{count}} mensaje sin leer",
   unread_other: "{{count, number}} mensajes sin leer",
   empty: "Aún no hay mensajes",

@@ -11,11 +11,14 @@ export const ProjectChatButton = (): ReactNode => {
   const navigation = useNavigation();
   const chatId = useProject().project.id;
   const count = useUnreadCount(chatId);
-  const label = t("chat.projectChat");
   return (
     <IconButton
       icon="message-text-outline"
-      label={count > 0 ? t("chat.labelWithUnread", { label, count }) : label}
+      label={
+        count > 0
+          ? t("chat.projectChatWithUnread", { count })
+          : t("chat.projectChat")
+      }
       badgeCount={count}
       onPress={() => {
         navigation.navigate("Chat", { chatId });

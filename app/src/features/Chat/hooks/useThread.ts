@@ -71,12 +71,13 @@ export const useThread = ({
   );
   const [confirmed, setConfirmed] = useState<Message[] | null>(null);
 
-  useEffect(() => {
-    chat.catchUp();
-    return chat.watchThread(projectId, chatId, (arrivals) => {
-      setConfirmed((messages) => mergeMessages(messages ?? [], arrivals));
-    });
-  }, [chat, projectId, chatId]);
+  useEffect(
+    () =>
+      chat.watchThread(projectId, chatId, (arrivals) => {
+        setConfirmed((messages) => mergeMessages(messages ?? [], arrivals));
+      }),
+    [chat, projectId, chatId],
+  );
   useReadMarker(confirmed?.at(-1));
 
   const messages = useMemo(() => {

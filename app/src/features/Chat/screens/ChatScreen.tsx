@@ -2,7 +2,7 @@ import type { StackScreenProps } from "@app/app/routes";
 import { Screen } from "@app/components/Screen";
 import { useProject } from "@app/context/ProjectContext";
 import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
-import { useIsOnline, useRecord } from "@app/hooks/useReplica";
+import { useIsOnline, useRecord, useReplica } from "@app/hooks/useReplica";
 import { formatNoteLabel } from "@chalkline/common/format/notes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +15,7 @@ export const ChatScreen = ({ route }: StackScreenProps<"Chat">): ReactNode => {
   const { project } = useProject();
   const note = useRecord("notes", chatId);
   const isOnline = useIsOnline();
+  const restoreCount = useReplica((state) => state.restoreCount);
   const thread = {
     projectId: project.id,
     chatId,
@@ -29,7 +30,7 @@ export const ChatScreen = ({ route }: StackScreenProps<"Chat">): ReactNode => {
       footer={<Composer thread={thread} />}
     >
       {!isOnline && <SyncBanner />}
-      <MessageList thread={thread} />
+      <MessageList key={restoreCount} thread={thread} />
     </Screen>
   );
 };

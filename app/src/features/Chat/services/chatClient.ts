@@ -142,12 +142,14 @@ export const createChatClient = (session: AppSession): ChatClient => {
   client.socket.onEvent("message:new", messageSchema, (message) => {
     receiveMessage(message).catch(device.reportError);
   });
-  client.store.subscribe(({ projects, activeProjectId }, previous) => {
-    if (
-      projects?.length !== previous.projects?.length ||
-      activeProjectId !== previous.activeProjectId
-    )
-      catchUp();
+  client.store.subscribe(({ projects, restoreCount }, previous) => {
+    const hasNewProject =
+      projects !== previous.projects &&
+      projects?.some(
+        (project) => !previous.projects?.some(({ id }) => id === project.id),
+      );
+    // A restore of the server from backup deletes the history on the phone.
+    if (hasNewProject || restoreCount !== previous.restoreCount) catchUp();
   });
 
   return {

@@ -7,6 +7,7 @@ import {
 } from "@app/theme/metrics";
 
 export const useChatStyles = createStyles((colors) => ({
+  buttonBadge: { top: -SPACING.sm, right: -SPACING.xs },
   list: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   message: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   bubble: {
