@@ -127,7 +127,7 @@ it("queues Forward now offline, and sends it with the photo after a restart", as
 it("field case 20: sends one e-mail when the reply to the forward is lost", async () => {
   await createUrgentNote();
   const phone = await openNote();
-  phone.device.setFaults([
+  phone.device.link.setFaults([
     { mode: "dropResponse", route: "POST /notes/", count: 1 },
   ]);
 
@@ -142,7 +142,7 @@ it("field case 20: sends one e-mail when the reply to the forward is lost", asyn
 
 it("sends without this phone's photo while its upload keeps failing", async () => {
   const phone = await launchApp(server, team.inspector, team.project.id);
-  phone.device.setFaults([{ mode: "status", route: "POST /media" }]);
+  phone.device.link.setFaults([{ mode: "status", route: "POST /media" }]);
   await recordUrgentNote();
   await pressControl("#1 Crack in beam");
   await pressControl("Forward");
