@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { sendChatMessage } from "@chalkline/dev/testing/chat";
+import { deleteUser, getConfirmations } from "@chalkline/dev/testing/deletion";
 import { requireSuccess } from "@chalkline/dev/testing/http";
 import {
   addPhoto,
@@ -24,49 +25,17 @@ import { findTablesContaining } from "@chalkline/dev/testing/searchDatabase";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
-import { Client } from "pg";
 
 const JOB_TIMEOUT_MS = 60_000;
 
 let server;
-let database;
 beforeAll(async () => {
   server = await startTestServer();
-  database = new Client(server.databaseUrl);
-  await database.connect();
 });
-afterAll(async () => {
-  await database.end();
-  await server.stop();
-});
+afterAll(() => server.stop());
 
 const findTables = (...texts) =>
   findTablesContaining(server.databaseUrl, texts);
-const listProjects = async (user) =>
-  (await user.http.get("/projects")).data.projects;
-const requestDeletion = (user, body?) =>
-  user.http.post("/me/deletion-request", body);
-
-const waitForRow = (query, values) =>
-  waitUntil(
-    async () => (await database.query(query, values)).rowCount > 0,
-    JOB_TIMEOUT_MS,
-  );
-const waitForDeletion = (user) =>
-  waitForRow(
-    "select from deletion_requests where user_id = $1 and state = 'done'",
-    [user.id],
-  );
-
-const deleteUser = async (user, body?) => {
-  await requireSuccess(requestDeletion(user, body));
-  await waitForDeletion(user);
-};
-
-const getConfirmations = async ({ email }) =>
-  (await server.getEmails(email)).filter(
-    ({ subject }) => subject === "Your Chalkline data has been deleted",
-  );
 
 const listMediaFiles = async () => {
   const entries = await readdir(server.dataDirectory, {
@@ -205,7 +174,7 @@ describe("a member who has used every feature", () => {
     expect(
       (await readStoredPdfs()).filter((text) => text.includes(NAME)),
     ).toHaveLength(3);
-    await deleteUser(user);
+    await deleteUser(server, user);
   });
 
   it("is in no table of any schema", async () => {
@@ -260,169 +229,7 @@ describe("a member who has used every feature", () => {
   });
 
   it("gets one confirmation e-mail", async () => {
-    expect(await getConfirmations(user)).toHaveLength(1);
-  });
-});
-
-describe("POST /me/deletion-request", () => {
-  it("returns the pending request", async () => {
-    const user = await server.signIn();
-
-    expect(await requestDeletion(user)).toMatchObject({
-      status: 201,
-      data: { userId: user.id, state: "pending" },
-    });
-  });
-
-  it("signs out every device at once", async () => {
-    const user = await server.signIn();
-    const otherDevice = await server.signIn({ email: user.email });
-
-    await requestDeletion(user);
-
-    expect((await otherDevice.http.get("/me")).status).toBe(401);
-  });
-
-  it("deletes the address's code and its count of codes", async () => {
-    const { email, http } = await server.signIn();
-    for (let codeCount = 1; codeCount < 5; codeCount += 1)
-      await server.http.post("/auth/code", { email });
-
-    await requestDeletion({ http });
-
-    expect(
-      (
-        await server.http.post("/auth/verify", {
-          email,
-          code: await server.getLatestCode(email),
-        })
-      ).status,
-    ).toBe(401);
-    expect((await server.http.post("/auth/code", { email })).status).toBe(204);
-  });
-
-  it("lets the address start a new, empty account", async () => {
-    const { inspector } = await createTeam(server);
-    await requestDeletion(inspector);
-
-    const newUser = await server.signIn({ email: inspector.email });
-    await waitForDeletion(inspector);
-
-    expect(newUser.id).not.toBe(inspector.id);
-    expect(await listProjects(newUser)).toEqual([]);
-  });
-
-  it("is retried after a failure, and confirmed only when done", async () => {
-    const user = await server.signIn();
-    await database.query(
-      "alter table pdf_documents rename to unavailable_documents",
-    );
-    const { data: request } = await requestDeletion(user);
-    await waitForRow(
-      "select from pgboss.job where data->>'requestId' = $1 and state = 'retry'",
-      [request.id],
-    );
-    const earlyConfirmations = await getConfirmations(user);
-
-    await database.query(
-      "alter table unavailable_documents rename to pdf_documents",
-    );
-    await waitForDeletion(user);
-
-    expect(earlyConfirmations).toEqual([]);
-    expect(await getConfirmations(user)).toHaveLength(1);
-  });
-});
-
-describe("the owner of an organization with other members", () => {
-  let team;
-  beforeEach(async () => {
-    team = await createTeam(server);
-  });
-
-  it("is offered the other active members as successors", async () => {
-    await team.removeMember("responsible");
-
-    expect(
-      (await team.manager.http.get("/me/organizations")).data.organizations,
-    ).toMatchObject([
-      { projectCount: 1, candidates: [{ userId: team.inspector.id }] },
-    ]);
-  });
-
-  it("gets 422 without a successor, and nothing changes", async () => {
-    expect(await requestDeletion(team.manager)).toMatchObject({
-      status: 422,
-      data: { code: "successor_required" },
-    });
-    expect(await listProjects(team.manager)).toHaveLength(1);
-  });
-
-  it("gets 422 when the successor has left, even as the last other member", async () => {
-    await team.removeMember("responsible");
-    await team.removeMember("inspector");
-
-    expect(
-      (
-        await requestDeletion(team.manager, {
-          successorUserId: team.inspector.id,
-        })
-      ).status,
-    ).toBe(422);
-  });
-
-  it("makes the successor the owner, and a manager of all its projects", async () => {
-    await createProject(team.manager, { name: "Block B" });
-
-    await deleteUser(team.manager, { successorUserId: team.responsible.id });
-
-    const expectedProject = {
-      role: "manager",
-      organizationOwnerId: team.responsible.id,
-    };
-    expect(await listProjects(team.responsible)).toMatchObject([
-      expectedProject,
-      expectedProject,
-    ]);
-  });
-
-  it("changes no other member's role", async () => {
-    await deleteUser(team.manager, { successorUserId: team.responsible.id });
-
-    expect(await listProjects(team.inspector)).toMatchObject([
-      { role: "inspector" },
-    ]);
-  });
-
-  it("leaves the successor's first organization the default for new projects", async () => {
-    const { organizationId } = await createProject(team.inspector);
-
-    await deleteUser(team.manager, { successorUserId: team.inspector.id });
-
-    expect(await createProject(team.inspector)).toMatchObject({
-      organizationId,
-    });
-  });
-
-  it("can name a successor for each of two organizations", async () => {
-    const otherMember = await server.signIn();
-    const otherProject = await createProject(team.inspector);
-    await addMember(team.inspector, otherProject.id, otherMember, "inspector");
-    await deleteUser(team.manager, { successorUserId: team.inspector.id });
-
-    await deleteUser(team.inspector, {
-      successorUserIds: {
-        [team.project.organizationId]: team.responsible.id,
-        [otherProject.organizationId]: otherMember.id,
-      },
-    });
-
-    expect(await listProjects(team.responsible)).toMatchObject([
-      { id: team.project.id, organizationOwnerId: team.responsible.id },
-    ]);
-    expect(await listProjects(otherMember)).toMatchObject([
-      { id: otherProject.id, organizationOwnerId: otherMember.id },
-    ]);
+    expect(await getConfirmations(server, user)).toHaveLength(1);
   });
 });
 
@@ -456,7 +263,7 @@ describe("an organization with no other active member", () => {
       email: createEmailAddress(),
       role: "manager",
     });
-    await deleteUser(owner);
+    await deleteUser(server, owner);
   });
 
   it("is deleted with its projects", async () => {
@@ -476,7 +283,7 @@ describe("an organization with no other active member", () => {
   });
 
   it("is named in the confirmation e-mail", async () => {
-    expect((await getConfirmations(owner))[0].html).toContain(
+    expect((await getConfirmations(server, owner))[0].html).toContain(
       "Solo Surveys had no other active member, and was deleted",
     );
   });
