@@ -64,11 +64,11 @@ export type UserStep = ValueOf<typeof userStepArbitrary>;
 
 const environmentStepArbitrary = fc.oneof(
   {
-    weight: 60,
+    weight: 180,
     arbitrary: fc.record({ type: fc.constant("syncPhone"), role }),
   },
   {
-    weight: 50,
+    weight: 150,
     arbitrary: fc.record({
       type: fc.constant("injectFault"),
       role,
@@ -88,7 +88,7 @@ const environmentStepArbitrary = fc.oneof(
     }),
   },
   {
-    weight: 25,
+    weight: 75,
     arbitrary: fc.record({
       type: fc.constant("setOnline"),
       role,
@@ -96,11 +96,11 @@ const environmentStepArbitrary = fc.oneof(
     }),
   },
   {
-    weight: 15,
+    weight: 45,
     arbitrary: fc.record({ type: fc.constant("restartPhone"), role }),
   },
   {
-    weight: 10,
+    weight: 30,
     arbitrary: fc.record({
       type: fc.constant("skewClock"),
       role,
@@ -108,7 +108,7 @@ const environmentStepArbitrary = fc.oneof(
     }),
   },
   {
-    weight: 6,
+    weight: 18,
     arbitrary: fc.record({
       type: fc.constant("setStorageFull"),
       role,
@@ -116,7 +116,7 @@ const environmentStepArbitrary = fc.oneof(
     }),
   },
   {
-    weight: 14,
+    weight: 42,
     arbitrary: fc.record({
       type: fc.constant("setMembership"),
       role: fieldRole,

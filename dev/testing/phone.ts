@@ -1,4 +1,5 @@
 import assert from "node:assert";
+import { setImmediate as waitForEventLoop } from "node:timers/promises";
 import { createAppRuntime, type AppRuntime } from "@app/app/runtime";
 import type { AppSession } from "@app/app/session";
 import type { SyncClient } from "@chalkline/common/client/syncClient";
@@ -30,7 +31,11 @@ export const startTestPhone = async (serverUrl: string): Promise<TestPhone> => {
     return session;
   };
   const stopApp = async (): Promise<void> => {
-    await runtime.store.getState().session?.client.stop();
+    const { session } = runtime.store.getState();
+    await session?.client.stop();
+    // Unlike a new process, the next runtime shares the SQLite connection, so reads must end first.
+    await waitForEventLoop();
+    await session?.database.runTransaction(() => Promise.resolve());
   };
 
   return {

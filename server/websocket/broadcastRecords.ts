@@ -7,20 +7,19 @@ import { isAnyId, selectRecordRows } from "../database/readRecords";
 import { IS_MEMBERSHIP, records } from "../database/schema/records";
 import type { RECORDS_TOPIC } from "../database/writeRecords";
 
+export type Commit = z.infer<typeof RECORDS_TOPIC.schema>;
+
 /**
  * Sends `note:updated` for a commit to the active members of each project that
  * it concerns. Members are read per event, so a removal takes effect at once.
+ *
+ * @returns How long the socket writes took, in milliseconds.
  */
 export const broadcastRecords = async (
   { database, sockets }: ServerContext,
-  {
-    organizationId,
-    scopeIds,
-    afterVersion,
-    lastVersion,
-  }: z.infer<typeof RECORDS_TOPIC.schema>,
-): Promise<void> => {
-  if (!sockets.hasConnections()) return;
+  { organizationId, scopeIds, afterVersion, lastVersion }: Commit,
+): Promise<number> => {
+  if (!sockets.hasConnections()) return 0;
 
   const isInAffectedProject = scopeIds.includes(organizationId)
     ? eq(records.organizationId, organizationId)
@@ -51,6 +50,7 @@ export const broadcastRecords = async (
           ),
         );
 
+  const startTime = performance.now();
   for (const { projectId, userIds } of audiences) {
     const projectRows = rows?.filter(
       ({ scopeId }) => scopeId === projectId || scopeId === organizationId,
@@ -68,4 +68,5 @@ export const broadcastRecords = async (
     if (status === "removed")
       sockets.sendToUsers([userId], "project:removed", { projectId });
   }
+  return performance.now() - startTime;
 };

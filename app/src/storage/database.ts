@@ -42,6 +42,8 @@ export const createLocalDatabase = (executeSql: ExecuteSql): LocalDatabase => {
     lock.runExclusive(async () => {
       if (!isMigrated) {
         await connection.run(sql`pragma journal_mode = wal`);
+        // 32 MB, so that a large project's primary key stays in memory during a pull.
+        await connection.run(sql`pragma cache_size = -32000`);
         await connection.transaction(migrateDatabase);
         isMigrated = true;
       }

@@ -1,8 +1,10 @@
 import isEqual from "fast-deep-equal";
+import { createIdInterner } from "../records/internIds";
 import { createRecordIndex, type RecordReader } from "../records/recordIndex";
 import { applyOperation } from "../rules/applyOperation";
 import type { Operation } from "../schemas/operations";
 import {
+  COLLECTIONS,
   flattenRecords,
   type Collection,
   type RecordEntry,
@@ -53,6 +55,7 @@ const rebaseOperation = (
 
 export const createProjectRecords = (userId: string): ProjectRecords => {
   const index = createRecordIndex();
+  const internIds = createIdInterner();
   const undoLog: UndoStep[] = [];
   let pendingOperations: Operation[] = [];
 
@@ -106,9 +109,15 @@ export const createProjectRecords = (userId: string): ProjectRecords => {
     }),
     mergeConfirmed: (records) => {
       const earlierResults = undoPending();
-      for (const { collection, record } of flattenRecords(records)) {
-        if (record.version > (index.get(collection, record.id)?.version ?? 0))
+      for (const collection of COLLECTIONS) {
+        for (const record of records[collection] ?? []) {
+          if (
+            record.version <= (index.get(collection, record.id)?.version ?? 0)
+          )
+            continue;
+          internIds(record);
           index.put(collection, record);
+        }
       }
       applyPending(pendingOperations, earlierResults);
     },

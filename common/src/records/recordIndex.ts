@@ -55,13 +55,13 @@ const updateNoteList = (
 ): void => {
   if (!("noteId" in record)) return;
   const siblings = table.byNoteId.get(record.noteId) ?? NO_RECORDS;
-  const foundIndex = siblings.findIndex(({ id }) => id === record.id);
-  const index = foundIndex === -1 ? siblings.length : foundIndex;
+  const index = siblings.findIndex(({ id }) => id === record.id);
+  const replacement = isListed ? [record] : [];
   table.byNoteId.set(
     record.noteId,
-    siblings
-      .slice(0, index)
-      .concat(isListed ? record : [], siblings.slice(index + 1)),
+    index === -1
+      ? siblings.concat(replacement)
+      : siblings.slice(0, index).concat(replacement, siblings.slice(index + 1)),
   );
 };
 

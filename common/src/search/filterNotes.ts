@@ -9,6 +9,9 @@ import { getSubtreeIds } from "../rules/stageTree";
 import type { NoteFilter, NoteShortcut } from "../schemas/noteFilter";
 import type { Note } from "../schemas/records/notes";
 import { normalizeText } from "./normalizeText";
+import { getSortedNotes } from "./sortNotes";
+
+export { getSortedNotes };
 
 export interface FilterContext {
   records: RecordReader;
@@ -129,21 +132,6 @@ const createPredicates = (
     predicates.push(createShortcutPredicate(filter.shortcut, context));
   if (query) predicates.push(createQueryPredicate(query));
   return predicates;
-};
-
-const compareNewestFirst = (a: Note, b: Note): number => {
-  if (a.createdAt === b.createdAt) return a.id < b.id ? 1 : -1;
-  return a.createdAt < b.createdAt ? 1 : -1;
-};
-
-const sortedNotesCache = new WeakMap<readonly Note[], Note[]>();
-
-/** Returns `notes` newest first, sorting each array once. */
-export const getSortedNotes = (notes: readonly Note[]): Note[] => {
-  const sortedNotes =
-    sortedNotesCache.get(notes) ?? [...notes].sort(compareNewestFirst);
-  sortedNotesCache.set(notes, sortedNotes);
-  return sortedNotes;
 };
 
 /** Returns the notes that meet `filter`, newest first. */

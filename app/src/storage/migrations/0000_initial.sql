@@ -54,3 +54,5 @@ CREATE TABLE `records` (
 	`json` text NOT NULL,
 	PRIMARY KEY(`project_id`, `collection`, `id`)
 );
+--> statement-breakpoint
+CREATE INDEX `records_collection_index` ON `records` (`project_id`,`collection`);

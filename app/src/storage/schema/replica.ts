@@ -1,6 +1,7 @@
 import type { ProjectSummary } from "@chalkline/common/schemas/projects";
 import type { Collection } from "@chalkline/common/schemas/records/collections";
 import {
+  index,
   integer,
   primaryKey,
   sqliteTable,
@@ -18,6 +19,8 @@ export const records = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.projectId, table.collection, table.id] }),
+    // Reads a collection in file order; the primary key would visit pages at random.
+    index("records_collection_index").on(table.projectId, table.collection),
   ],
 );
 
