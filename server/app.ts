@@ -33,7 +33,8 @@ export const createApp = (
       },
     }),
   );
-  app.use(compression());
+  // A smaller reply fits in the first packets, so compressing it only costs processor time.
+  app.use(compression({ threshold: "4kb" }));
 
   app.get("/health", async (_request, response) => {
     await context.database.execute(sql`select 1`).catch(() => {

@@ -14,7 +14,7 @@ import {
 } from "../routes/auth/sessions";
 import { describeClientError, HttpError } from "../routes/errors";
 import { USER_UPDATED_TOPIC } from "../routes/me/users";
-import { broadcastRecords } from "./broadcastRecords";
+import { createRecordBroadcaster } from "./recordBroadcaster";
 
 const MAX_FRAME_BYTES = 64 * 1024;
 
@@ -58,9 +58,7 @@ export const acceptSockets = (
     },
   );
 
-  events.subscribe(RECORDS_TOPIC, (commit) =>
-    broadcastRecords(context, commit),
-  );
+  events.subscribe(RECORDS_TOPIC, createRecordBroadcaster(context));
   events.subscribe(SESSION_REVOKED_TOPIC, ({ sessionId }) => {
     sockets.closeSession(sessionId);
   });

@@ -1,6 +1,6 @@
 import { useSession } from "@app/context/SessionContext";
 import type { OutboxState } from "@chalkline/common/client/outbox/outbox";
-import type { ReplicaState } from "@chalkline/common/client/replicaClient";
+import type { ReplicaState } from "@chalkline/common/client/replicaView";
 import type { NoteCollection } from "@chalkline/common/records/recordIndex";
 import type {
   Collection,

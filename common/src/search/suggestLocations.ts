@@ -1,5 +1,5 @@
 import type { Note } from "../schemas/records/notes";
-import { getSortedNotes } from "./filterNotes";
+import { getSortedNotes } from "./sortNotes";
 import { normalizeText } from "./normalizeText";
 
 const MAX_SUGGESTIONS = 6;

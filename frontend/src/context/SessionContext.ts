@@ -1,4 +1,4 @@
-import type { ReplicaState } from "@chalkline/common/client/replicaClient";
+import type { ReplicaState } from "@chalkline/common/client/replicaView";
 import type { WebSession } from "@web/services/session";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
