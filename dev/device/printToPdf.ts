@@ -1,13 +1,16 @@
-/** Stands in for expo-print. Playwright loads slowly, so it loads on first use. */
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+
+// Relative to the repository root, where npm runs the tests and the dev server.
+const SCRIPT_PATH = "dev/device/printHtml.ts";
+
+/** Stands in for expo-print. Its own process keeps Playwright out of Jest's phone presets. */
 export const printHtmlInChromium = async (html: string): Promise<Buffer> => {
-  const { launchBrowser } = await import("../testing/browser");
-  const browser = await launchBrowser();
-  try {
-    // Like expo-print on iOS, the page can load nothing that is not inlined.
-    const page = await browser.newPage({ offline: true });
-    await page.setContent(html);
-    return await page.pdf({ format: "A4", printBackground: true });
-  } finally {
-    await browser.close();
-  }
+  const printing = promisify(execFile)(
+    process.execPath,
+    ["--import", "tsx", SCRIPT_PATH],
+    { encoding: "buffer", maxBuffer: Infinity },
+  );
+  printing.child.stdin?.end(html);
+  return (await printing).stdout;
 };
