@@ -43,13 +43,15 @@ const exitWithMessage = (error: unknown): never => {
 
 await ensureDevDatabase().catch(exitWithMessage);
 
-startWorkspaceBuild();
+const workspaceDirectory = new URL(".data/workspace", import.meta.url);
+startWorkspaceBuild(workspaceDirectory);
 
 let isSeeding = false;
 const server = await startDevServer(
   {
     databaseUrl: DATABASE_URL,
     dataDirectory: fileURLToPath(new URL(".data", import.meta.url)),
+    workspaceDirectory,
     host,
     port,
   },

@@ -62,8 +62,8 @@ export const startPreviewMetro = (port: number): ChildProcess =>
     "inherit",
   ]);
 
-/** Rebuilds the web workspace on each change; the server serves it as in production. */
-export const startWorkspaceBuild = (): ChildProcess => {
+/** Rebuilds the web workspace on each change, apart from the release build that tests use. */
+export const startWorkspaceBuild = (outputDirectory: URL): ChildProcess => {
   const cwd = getWorkspaceDirectory("frontend");
   const packagePath = createRequire(`${cwd}/`).resolve("vite/package.json");
   return startNodeProcess(
@@ -71,8 +71,10 @@ export const startWorkspaceBuild = (): ChildProcess => {
       path.join(packagePath, "../bin/vite.js"),
       "build",
       "--watch",
-      "--logLevel",
-      "error",
+      "--mode=development",
+      `--outDir=${fileURLToPath(outputDirectory)}`,
+      "--emptyOutDir",
+      "--logLevel=error",
     ],
     { cwd, stdio: ["ignore", "inherit", "inherit"] },
   );

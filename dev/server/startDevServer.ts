@@ -20,6 +20,8 @@ export interface DevServerOptions {
   databaseUrl: string;
   /** Receives the `media` and `mail` directories. */
   dataDirectory: string;
+  /** Defaults to the release build of the web workspace. */
+  workspaceDirectory?: URL;
   host: string;
   port: number;
   /** A real SMTP server. The FakeMailer then records only what that one accepted. */
@@ -37,7 +39,14 @@ const chainMailers = (...mailers: Mailer[]): Mailer => ({
 
 /** Starts the real server on plain HTTP, with stand-ins handed in. */
 export const startDevServer = async (
-  { databaseUrl, dataDirectory, host, port, smtpUrl }: DevServerOptions,
+  {
+    databaseUrl,
+    dataDirectory,
+    workspaceDirectory,
+    host,
+    port,
+    smtpUrl,
+  }: DevServerOptions,
   printLine: (line: string) => void,
 ): Promise<Server & { port: number }> => {
   const httpServer = http.createServer();
@@ -69,7 +78,7 @@ export const startDevServer = async (
       ["--import", new URL("registerTsx.js", import.meta.url).href],
     ),
     serveWorkspace: createWorkspaceRouter(
-      new URL("../../frontend/dist", import.meta.url),
+      workspaceDirectory ?? new URL("../../frontend/dist", import.meta.url),
     ),
     getNow: () => new Date(Date.now() + clockOffsetMs),
   });
