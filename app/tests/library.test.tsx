@@ -161,7 +161,9 @@ describe("managing", () => {
 
   it("saves one item when the response to the first attempt is lost", async () => {
     const { device } = await openLibrary("manager");
-    device.link.setFaults([{ mode: "dropResponse", route: "PUT", count: 1 }]);
+    device.link.setFaults([
+      { mode: "dropResponse", route: "PUT /projects", count: 1 },
+    ]);
     await pressControl("New item");
     await fillField("Title", "Curing ");
     await pressControl("Save");

@@ -113,6 +113,18 @@ it("suggests first the items whose tags match the note's stage", async () => {
   );
 });
 
+it("narrows the picker to one kind", async () => {
+  await launchAs("inspector");
+  await pressControl("New note");
+  await pressControl("Link library item");
+
+  await pressControl("Note templates");
+
+  expect(screen.getByTestId("library-item")).toHaveTextContent(
+    /Crack in masonry/,
+  );
+});
+
 it("links a standard's clause to one photo, and shows it under that photo", async () => {
   await launchAs("inspector");
   await pressControl("New note");

@@ -168,6 +168,11 @@ describe("updating the index", () => {
 
 describe("excerpts", () => {
   const matchedWords = new Set(["fundacao"]);
+  const findExcerpt = async (body) => {
+    const item = buildLibraryItem({ title: "Fundação", body });
+    const { store } = await indexItems([item]);
+    return getExcerpt(item, searchLibrary(store.getState(), "fundacao"));
+  };
 
   it.each(["NFC", "NFD"])(
     "highlights a word as it is written, in %s",
@@ -181,15 +186,15 @@ describe("excerpts", () => {
     },
   );
 
-  it("starts three words before the first match", () => {
-    const body = `${"área ".repeat(500)}one two three\nFundação ${"end ".repeat(50)}`;
-    expect(getExcerpt(body, matchedWords)).toMatch(
+  it("starts three words before the first match", async () => {
+    const body = `${"área ".repeat(5_000)}one two three\nFundação ${"end ".repeat(5_000)}fundação`;
+    expect(await findExcerpt(body)).toMatch(
       /^…one two three Fundação( end)+…$/,
     );
   });
 
-  it("starts at the beginning without a match", () => {
-    expect(getExcerpt("(a) word ".repeat(50), matchedWords)).toMatch(
+  it("starts at the beginning without a match", async () => {
+    expect(await findExcerpt("(a) word ".repeat(50))).toMatch(
       /^\(a\) word .*…$/,
     );
   });

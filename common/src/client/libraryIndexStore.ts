@@ -3,7 +3,7 @@ import {
   createLibraryIndexer,
   type LibraryIndex,
 } from "../search/libraryIndex";
-import type { ReplicaState } from "./replicaClient";
+import type { ReplicaState } from "./replicaView";
 
 const indexStores = new WeakMap<
   StoreApi<ReplicaState>,

@@ -1,8 +1,10 @@
+import type { LibraryItem } from "../schemas/records/library";
 import { normalizeText } from "./normalizeText";
+import type { LibrarySearchResult } from "./searchLibrary";
 import { splitWords, WORD_PATTERN } from "./splitWords";
 
 const EXCERPT_LENGTH = 85;
-const EXCERPT_LEADING_WORD_COUNT = 3;
+const LEADING_WORD_COUNT = 3;
 
 export interface TextSegment {
   text: string;
@@ -30,17 +32,15 @@ export const highlightWords = (
   return segments.filter((segment) => segment.text !== "");
 };
 
-/** Returns the position, counted in words, of the first match in `text`; -1 for none. */
-const findMatchIndex = (
+/** Returns the offset of the word that comes LEADING_WORD_COUNT before the first match in `text`. */
+const findExcerptOffset = (
   text: string,
   matchedWords: ReadonlySet<string>,
-): number =>
-  matchedWords.size === 0
-    ? -1
-    : splitWords(text).findIndex((word) => matchedWords.has(word));
-
-const getWordOffset = (text: string, wordIndex: number): number => {
-  let remainingCount = wordIndex;
+): number => {
+  let remainingCount =
+    splitWords(text).findIndex((word) => matchedWords.has(word)) -
+    LEADING_WORD_COUNT;
+  if (remainingCount <= 0) return 0;
   for (const { index } of text.matchAll(WORD_PATTERN)) {
     if (remainingCount === 0) return index;
     remainingCount -= 1;
@@ -48,33 +48,29 @@ const getWordOffset = (text: string, wordIndex: number): number => {
   return 0;
 };
 
-/** Cuts a `text` longer than `maxLength` to a part that starts `leadingWordCount` words before its first match. */
-export const shortenText = (
-  text: string,
-  matchedWords: ReadonlySet<string>,
-  {
-    maxLength,
-    leadingWordCount,
-  }: { maxLength: number; leadingWordCount: number },
+/** Cuts a body longer than `maxLength` to a part that starts just before the search's first match. */
+export const shortenBody = (
+  item: LibraryItem,
+  { matchedWords, findMatchingPassage }: LibrarySearchResult,
+  maxLength: number,
 ): string => {
-  if (text.length <= maxLength) return text;
-  const firstWordIndex = findMatchIndex(text, matchedWords) - leadingWordCount;
-  const start = firstWordIndex > 0 ? getWordOffset(text, firstWordIndex) : 0;
+  const { body } = item;
+  if (body.length <= maxLength) return body;
+  const passage = findMatchingPassage(item);
+  const start = passage
+    ? passage.offset + findExcerptOffset(passage.text, matchedWords)
+    : 0;
   const end = start + maxLength;
-  const part = text.slice(start, end);
+  const part = body.slice(start, end).trimStart();
   return (
     (start > 0 ? "…" : "") +
-    (end < text.length ? `${part.replace(/\s\S*$/, "")}…` : part)
+    (end < body.length ? `${part.replace(/\s\S*$/, "")}…` : part)
   );
 };
 
-/** Returns about two lines of `text`, from just before its first match or else from its start. */
+/** As `shortenBody`, without line breaks, for a row of search results. */
 export const getExcerpt = (
-  text: string,
-  matchedWords: ReadonlySet<string>,
+  item: LibraryItem,
+  search: LibrarySearchResult,
   maxLength = EXCERPT_LENGTH,
-): string =>
-  shortenText(text, matchedWords, {
-    maxLength,
-    leadingWordCount: EXCERPT_LEADING_WORD_COUNT,
-  }).replace(/\s+/g, " ");
+): string => shortenBody(item, search, maxLength).replace(/\s+/g, " ");

@@ -1,30 +1,42 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { LibraryItem } from "../schemas/records/library";
+import { normalizeText } from "./normalizeText";
 import { splitWords } from "./splitWords";
 
 const SLICE_DURATION_MS = 8;
-// A body is indexed in parts of about 4,000 characters that end between words.
-const BODY_PART_PATTERN = /[\s\S]{1,4000}\S{0,100}/g;
+// A body is indexed in passages of about 4,000 characters that end between words.
+const PASSAGE_PATTERN = /[\s\S]{1,4000}\S{0,100}/g;
 
-export const INDEXED_FIELDS = ["title", "code", "tags", "body"] as const;
-export type IndexedField = (typeof INDEXED_FIELDS)[number];
+/** A part of an item's body. */
+export interface Passage {
+  offset: number;
+  text: string;
+}
 
-/** By field: the ids of the entries that have a word there. */
-export type Postings = Partial<Record<IndexedField, number[]>>;
+/** An entry's sections are its title, code and tags, and then its passages. */
+export const FIRST_PASSAGE_SECTION = 3;
+export const MAX_SECTIONS = 256;
+
+export interface IndexedWord {
+  word: string;
+  /** Each section that has the word, packed as `entryId * MAX_SECTIONS + section`. */
+  postings: number[];
+}
 
 export interface IndexEntry {
   item: LibraryItem;
   sortKey: string;
   /** The code's letters and digits alone: "en199211". */
   compactCode: string;
+  passages: Passage[];
 }
 
 /** An inverted index of every word in a library. */
 export interface LibraryIndex {
   /** By entry id; `null` for an item that was since edited or deleted. */
   entries: (IndexEntry | null)[];
-  vocabulary: SearchableMap<Postings>;
+  vocabulary: SearchableMap<IndexedWord>;
   /** What is being indexed: first all titles, codes and tags, then the bodies. */
   phase: "headings" | "bodies" | "complete";
 }
@@ -38,10 +50,11 @@ export interface LibraryIndexer {
 
 export const createLibraryIndexer = (): LibraryIndexer => {
   const entries: LibraryIndex["entries"] = [];
-  const vocabulary = new SearchableMap<Postings>();
+  const vocabulary = new SearchableMap<IndexedWord>();
   // The same values as `vocabulary`, whose exact lookup is several times slower.
-  const postingsByWord = new Map<string, Postings>();
-  const pendingBodyParts: { entryId: number; text: string }[] = [];
+  const indexedWords = new Map<string, IndexedWord>();
+  const pendingPassages: { entryId: number; section: number; text: string }[] =
+    [];
   let pendingItems: LibraryItem[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   const store = createStore<LibraryIndex>(() => ({
@@ -50,48 +63,60 @@ export const createLibraryIndexer = (): LibraryIndexer => {
     phase: "complete",
   }));
 
-  const addWords = (
-    entryId: number,
-    field: IndexedField,
-    words: string[],
-  ): void => {
-    for (const word of words) {
-      let postings = postingsByWord.get(word);
-      if (!postings) {
-        postings = {};
-        postingsByWord.set(word, postings);
-        vocabulary.set(word, postings);
+  const addSection = (entryId: number, section: number, text: string): void => {
+    const posting = entryId * MAX_SECTIONS + section;
+    for (const word of splitWords(text)) {
+      let indexedWord = indexedWords.get(word);
+      if (!indexedWord) {
+        indexedWord = { word, postings: [] };
+        indexedWords.set(word, indexedWord);
+        vocabulary.set(word, indexedWord);
       }
-      const entryIds = (postings[field] ??= []);
-      if (entryIds.at(-1) !== entryId) entryIds.push(entryId);
+      const { postings } = indexedWord;
+      if (postings.at(-1) !== posting) postings.push(posting);
     }
   };
 
   const addEntry = (item: LibraryItem): void => {
     const entryId = entries.length;
-    const titleWords = splitWords(item.title);
-    const codeWords = splitWords(item.code ?? "");
-    const compactCode = codeWords.join("");
-    entries.push({ item, sortKey: titleWords.join(" "), compactCode });
-    addWords(entryId, "title", titleWords);
-    addWords(entryId, "code", [
-      ...codeWords,
-      ...splitWords(`${compactCode} ${item.edition ?? ""}`),
-    ]);
-    addWords(entryId, "tags", splitWords(item.stageTags.join(" ")));
-    for (const text of item.body.match(BODY_PART_PATTERN) ?? [])
-      pendingBodyParts.push({ entryId, text });
+    const compactCode = splitWords(item.code ?? "").join("");
+    const passages = Array.from(
+      item.body.matchAll(PASSAGE_PATTERN),
+      ({ 0: text, index: offset }) => ({ offset, text }),
+    );
+    entries.push({
+      item,
+      sortKey: normalizeText(item.title),
+      compactCode,
+      passages,
+    });
+
+    const headings = [
+      item.title,
+      [item.code, compactCode, item.edition].join(" "),
+      item.stageTags.join(" "),
+    ];
+    headings.forEach((text, section) => {
+      addSection(entryId, section, text);
+    });
+    pendingPassages.push(
+      ...passages.map(({ text }, index) => ({
+        entryId,
+        section: FIRST_PASSAGE_SECTION + index,
+        text,
+      })),
+    );
   };
 
-  const addNextBodyPart = (): void => {
-    const part = pendingBodyParts.pop();
-    if (part && entries[part.entryId])
-      addWords(part.entryId, "body", splitWords(part.text));
+  const addNextPassage = (): void => {
+    const passage = pendingPassages.pop();
+    if (passage && entries[passage.entryId])
+      addSection(passage.entryId, passage.section, passage.text);
   };
 
   const getPhase = (): LibraryIndex["phase"] => {
     if (pendingItems.length > 0) return "headings";
-    return pendingBodyParts.length > 0 ? "bodies" : "complete";
+    return pendingPassages.length > 0 ? "bodies" : "complete";
   };
 
   const runSlice = (): void => {
@@ -99,7 +124,7 @@ export const createLibraryIndexer = (): LibraryIndexer => {
     do {
       const item = pendingItems.pop();
       if (item) addEntry(item);
-      else addNextBodyPart();
+      else addNextPassage();
     } while (getPhase() !== "complete" && Date.now() < deadline);
 
     const phase = getPhase();
@@ -109,9 +134,9 @@ export const createLibraryIndexer = (): LibraryIndexer => {
 
   const clearIndex = (): void => {
     entries.length = 0;
-    pendingBodyParts.length = 0;
+    pendingPassages.length = 0;
     vocabulary.clear();
-    postingsByWord.clear();
+    indexedWords.clear();
   };
 
   return {

@@ -1,19 +1,16 @@
 import type { LibraryItem } from "../schemas/records/library";
 import {
-  INDEXED_FIELDS,
-  type IndexedField,
+  FIRST_PASSAGE_SECTION,
+  MAX_SECTIONS,
+  type IndexedWord,
   type IndexEntry,
   type LibraryIndex,
-  type Postings,
+  type Passage,
 } from "./libraryIndex";
 import { splitWords } from "./splitWords";
 
-const FIELD_WEIGHTS: Record<IndexedField, number> = {
-  title: 20,
-  code: 20,
-  tags: 5,
-  body: 1,
-};
+// By section: title, code and tags. A passage of the body weighs 1.
+const HEADING_WEIGHTS = [20, 20, 5];
 // A word as typed, even in a body, outweighs a corrected word in a title.
 const MATCH_WEIGHTS = { exact: 40, prefix: 30, typo: 1 };
 // Ranks "EN 1992-1-1" above "EN 1992-1-2", which has all the same words.
@@ -24,13 +21,21 @@ const CORRECTABLE_TERM_PATTERN = /^\D{4,}$/;
 // Most shorter words are one letter away from an unrelated word.
 const MIN_VARIANT_TERM_LENGTH = 5;
 
-type WordMatch = [word: string, postings: Postings];
-
 export interface LibrarySearchResult {
   /** Best match first; for an empty query, all items by title. */
   items: LibraryItem[];
   /** The library's words that the query matched, for highlighting. */
   matchedWords: ReadonlySet<string>;
+  /** Returns the first passage of a result's body that has a match. */
+  findMatchingPassage: (item: LibraryItem) => Passage | undefined;
+}
+
+interface TermResult {
+  matches: IndexedWord[];
+  /** By entry id: the score of the entry's best match; 0 for none. */
+  scores: Uint16Array;
+  /** By entry id: the first passage with a match; MAX_SECTIONS for none. */
+  passageIndexes: Uint16Array;
 }
 
 /** Whether `word` starts with `term` but for one wrong, extra, missing or swapped letter. */
@@ -49,76 +54,82 @@ const startsWithTypo = (word: string, term: string): boolean => {
   );
 };
 
+const listPrefixed = (
+  { vocabulary }: LibraryIndex,
+  prefix: string,
+): IndexedWord[] => [...vocabulary.atPrefix(prefix).values()];
+
+const listOneEditAway = (
+  { vocabulary }: LibraryIndex,
+  term: string,
+): IndexedWord[] =>
+  Array.from(
+    vocabulary.fuzzyGet(term, 1).values(),
+    ([indexedWord]) => indexedWord,
+  );
+
 /** Returns the words that start with `term`, and close variants such as its singular. */
-const findWords = ({ vocabulary }: LibraryIndex, term: string): WordMatch[] => {
-  const matches: WordMatch[] = [...vocabulary.atPrefix(term)];
-  if (
+const findWords = (index: LibraryIndex, term: string): IndexedWord[] => {
+  const hasVariants =
     term.length >= MIN_VARIANT_TERM_LENGTH &&
-    CORRECTABLE_TERM_PATTERN.test(term)
-  ) {
-    for (const [word, [postings]] of vocabulary.fuzzyGet(term, 1)) {
-      if (word.startsWith(term.charAt(0))) matches.push([word, postings]);
-    }
-  }
-  return matches;
+    CORRECTABLE_TERM_PATTERN.test(term);
+  const variants = hasVariants ? listOneEditAway(index, term) : [];
+  return listPrefixed(index, term).concat(
+    variants.filter(({ word }) => word.startsWith(term.charAt(0))),
+  );
 };
 
 /** Returns the words that a mistyped, and perhaps unfinished, `term` could stand for. */
-const findCorrections = (
-  { vocabulary }: LibraryIndex,
-  term: string,
-): WordMatch[] =>
+const findCorrections = (index: LibraryIndex, term: string): IndexedWord[] =>
   [
-    ...vocabulary.atPrefix(term.charAt(0)),
-    ...vocabulary.atPrefix(term.charAt(1) + term.charAt(0)),
-    ...[...vocabulary.fuzzyGet(term, 1)].map(
-      ([word, [postings]]): WordMatch => [word, postings],
-    ),
-  ].filter(([word]) => startsWithTypo(word, term));
+    ...listPrefixed(index, term.charAt(0)),
+    ...listPrefixed(index, term.charAt(1) + term.charAt(0)),
+    ...listOneEditAway(index, term),
+  ].filter(({ word }) => startsWithTypo(word, term));
 
 const getMatchWeight = (word: string, term: string): number => {
   if (word === term) return MATCH_WEIGHTS.exact;
   return word.startsWith(term) ? MATCH_WEIGHTS.prefix : MATCH_WEIGHTS.typo;
 };
 
-/** Returns, by entry id, the score of the entry's best match; 0 for none. */
-const scoreEntries = (
+const scoreMatches = (
   { entries }: LibraryIndex,
   term: string,
-  matches: WordMatch[],
-): Uint16Array => {
+  matches: IndexedWord[],
+): TermResult => {
   const scores = new Uint16Array(entries.length);
-  for (const [word, postings] of matches) {
+  const passageIndexes = new Uint16Array(entries.length).fill(MAX_SECTIONS);
+  for (const { word, postings } of matches) {
     const matchWeight = getMatchWeight(word, term);
-    for (const field of INDEXED_FIELDS) {
-      const score = matchWeight * FIELD_WEIGHTS[field];
-      for (const entryId of postings[field] ?? []) {
-        if (entries[entryId])
-          scores[entryId] = Math.max(scores[entryId] ?? 0, score);
-      }
+    for (const posting of postings) {
+      const section = posting % MAX_SECTIONS;
+      const entryId = (posting - section) / MAX_SECTIONS;
+      const score = matchWeight * (HEADING_WEIGHTS[section] ?? 1);
+      scores[entryId] = Math.max(scores[entryId] ?? 0, score);
+      if (section >= FIRST_PASSAGE_SECTION)
+        passageIndexes[entryId] = Math.min(
+          passageIndexes[entryId] ?? 0,
+          section - FIRST_PASSAGE_SECTION,
+        );
     }
   }
-  return scores;
+  return { matches, scores, passageIndexes };
 };
 
-const searchTerm = (
-  index: LibraryIndex,
-  term: string,
-): { matches: WordMatch[]; scores: Uint16Array } => {
-  const matches = findWords(index, term);
-  const scores = scoreEntries(index, term, matches);
-  const isFoundAsTyped = scores.some((score) => score >= MATCH_WEIGHTS.prefix);
-  if (isFoundAsTyped || !CORRECTABLE_TERM_PATTERN.test(term))
-    return { matches, scores };
-  const corrections = findCorrections(index, term);
-  return {
-    matches: corrections,
-    scores: scoreEntries(index, term, corrections),
-  };
+const searchTerm = (index: LibraryIndex, term: string): TermResult => {
+  const result = scoreMatches(index, term, findWords(index, term));
+  const isFoundAsTyped = result.scores.some(
+    (score, entryId) => score >= MATCH_WEIGHTS.prefix && index.entries[entryId],
+  );
+  return isFoundAsTyped || !CORRECTABLE_TERM_PATTERN.test(term)
+    ? result
+    : scoreMatches(index, term, findCorrections(index, term));
 };
 
-const compareTitles = (a: IndexEntry, b: IndexEntry): number =>
-  Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey);
+const compareTitles = (a: IndexEntry, b: IndexEntry): number => {
+  if (a.sortKey === b.sortKey) return 0;
+  return a.sortKey < b.sortKey ? -1 : 1;
+};
 
 /** Finds the items that have every word of `query` in their title, code, tags or body. */
 export const searchLibrary = (
@@ -131,7 +142,7 @@ export const searchLibrary = (
     searchTerm(index, term),
   );
 
-  const hits: { entry: IndexEntry; score: number }[] = [];
+  const hits: { entry: IndexEntry; entryId: number; score: number }[] = [];
   index.entries.forEach((entry, entryId) => {
     if (!entry || !termResults.every(({ scores }) => scores[entryId])) return;
     const bonus =
@@ -140,6 +151,7 @@ export const searchLibrary = (
         : 0;
     hits.push({
       entry,
+      entryId,
       score: termResults.reduce(
         (sum, { scores }) => sum + (scores[entryId] ?? 0),
         bonus,
@@ -151,7 +163,15 @@ export const searchLibrary = (
   return {
     items: hits.map(({ entry }) => entry.item),
     matchedWords: new Set(
-      termResults.flatMap(({ matches }) => matches.map(([word]) => word)),
+      termResults.flatMap(({ matches }) => matches.map(({ word }) => word)),
     ),
+    findMatchingPassage: (item) => {
+      const hit = hits.find(({ entry }) => entry.item === item);
+      if (!hit) return undefined;
+      const indexes = termResults.map(
+        ({ passageIndexes }) => passageIndexes[hit.entryId] ?? MAX_SECTIONS,
+      );
+      return hit.entry.passages[Math.min(...indexes)];
+    },
   };
 };

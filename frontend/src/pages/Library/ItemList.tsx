@@ -1,6 +1,7 @@
 import { formatCode, formatFileSize } from "@chalkline/common/format/library";
 import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import { getExcerpt } from "@chalkline/common/search/highlight";
+import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { useProject } from "@web/context/ProjectContext";
 import { Paperclip } from "lucide-react";
 import { useState, type ReactNode } from "react";
@@ -14,13 +15,14 @@ const EXCERPT_LENGTH = 130;
 
 export const ItemList = ({
   items,
-  matchedWords,
+  search,
 }: {
   items: LibraryItem[];
-  matchedWords: ReadonlySet<string>;
+  search: LibrarySearchResult;
 }): ReactNode => {
   const { t } = useTranslation();
   const { basePath } = useProject();
+  const { matchedWords } = search;
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const renderText = (text: string): ReactNode => (
     <HighlightedText text={text} matchedWords={matchedWords} />
@@ -37,9 +39,7 @@ export const ItemList = ({
                   <strong>{renderText(item.title)}</strong>
                 </p>
                 <p className="muted">
-                  {renderText(
-                    getExcerpt(item.body, matchedWords, EXCERPT_LENGTH),
-                  )}
+                  {renderText(getExcerpt(item, search, EXCERPT_LENGTH))}
                 </p>
               </div>
               <ItemLabels item={item} matchedWords={matchedWords}>

@@ -34,13 +34,10 @@ export const LibraryPage = (): ReactNode => {
   const [tabChoice, setTabChoice] = useState<TabChoice>({ kind: "standard" });
   const [showsDeleted, setShowsDeleted] = useState(false);
 
-  const { items, matchedWords } = useMemo(
-    () => searchLibrary(index, query),
-    [index, query],
-  );
+  const search = useMemo(() => searchLibrary(index, query), [index, query]);
   const itemsByKind = useMemo(
-    () => filterItemsByKind(items, filter),
-    [items, filter],
+    () => filterItemsByKind(search.items, filter),
+    [search, filter],
   );
   const searchKey = JSON.stringify([query, filter]);
   const visibleKind = getVisibleKind(itemsByKind, tabChoice, searchKey);
@@ -131,12 +128,15 @@ export const LibraryPage = (): ReactNode => {
           <ItemList
             key={visibleKind + searchKey}
             items={listedItems}
-            matchedWords={matchedWords}
+            search={search}
           />
         ) : (
           renderEmptyState()
         )}
-        <ItemPane newItemKind={visibleKind} matchedWords={matchedWords} />
+        <ItemPane
+          newItemKind={visibleKind}
+          matchedWords={search.matchedWords}
+        />
       </div>
     </Page>
   );

@@ -5,6 +5,7 @@ import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { formatCode, formatFileSize } from "@chalkline/common/format/library";
 import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import { getExcerpt } from "@chalkline/common/search/highlight";
+import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,7 +16,7 @@ import { KIND_ICONS } from "./kindIcons";
 
 interface ItemSummaryProps {
   item: LibraryItem;
-  matchedWords: ReadonlySet<string>;
+  search: LibrarySearchResult;
   /** For a list that mixes kinds: names the item's kind instead of its scope. */
   showsKind?: boolean;
 }
@@ -23,13 +24,14 @@ interface ItemSummaryProps {
 /** The content of a search result. */
 export const ItemSummary = memo(function ItemSummary({
   item,
-  matchedWords,
+  search,
   showsKind = false,
 }: ItemSummaryProps): ReactNode {
   const { t } = useTranslation();
   const styles = useLibraryStyles();
   const shared = useSharedStyles();
   const colors = useColors();
+  const { matchedWords } = search;
   const overline = [
     showsKind && t(`library.kinds.${item.kind}`),
     formatCode(item),
@@ -67,7 +69,7 @@ export const ItemSummary = memo(function ItemSummary({
           variant="bodyMedium"
           numberOfLines={2}
           style={shared.mutedText}
-          text={getExcerpt(item.body, matchedWords)}
+          text={getExcerpt(item, search)}
           matchedWords={matchedWords}
         />
         <View style={shared.wrappingRow}>

@@ -1,8 +1,8 @@
+import { Chip } from "@app/components/Chip";
 import { EmptyState } from "@app/components/EmptyState";
 import { SearchField } from "@app/components/SearchField";
 import { Sheet } from "@app/components/Sheet";
 import { SkeletonList } from "@app/components/SkeletonList";
-import { useOverlayStyles } from "@app/components/styles/useOverlayStyles";
 import { useSession } from "@app/context/SessionContext";
 import {
   suggestItems,
@@ -19,6 +19,7 @@ import { View } from "react-native";
 import { Divider, Text, TouchableRipple } from "react-native-paper";
 import { useLibrarySearch } from "../hooks/useLibrarySearch";
 import { useLibraryStyles } from "../styles/useLibraryStyles";
+import { ChipBar } from "./ChipBar";
 import { ItemSummary } from "./ItemSummary";
 import { ResultList } from "./ResultList";
 
@@ -42,13 +43,16 @@ const PickerList = ({
   const { t } = useTranslation();
   const { client } = useSession();
   const styles = useLibraryStyles();
-  const overlayStyles = useOverlayStyles();
   const [query, setQuery] = useState("");
-  const { items, matchedWords, isLoading } = useLibrarySearch(query);
+  const [chosenKind, setChosenKind] = useState<LibraryKind | null>(null);
+  const { search, isLoading } = useLibrarySearch(query);
+  const { items, matchedWords } = search;
 
   // Citations are not subscribed to, so that rows don't move under the thumb as notes sync.
   const rows = useMemo((): PickerRow[] => {
-    const offeredItems = items.filter(({ kind }) => kinds.includes(kind));
+    const offeredItems = items.filter(({ kind }) =>
+      chosenKind ? kind === chosenKind : kinds.includes(kind),
+    );
     if (matchedWords.size > 0) return offeredItems;
     const groups = suggestItems(
       offeredItems,
@@ -60,7 +64,7 @@ const PickerList = ({
         ? group.items
         : [group.reason, ...group.items],
     );
-  }, [items, matchedWords, kinds, client, stageId]);
+  }, [items, matchedWords, kinds, chosenKind, client, stageId]);
 
   const renderRow = (row: PickerRow): ReactElement =>
     typeof row === "string" ? (
@@ -75,7 +79,7 @@ const PickerList = ({
           onSelect(row);
         }}
       >
-        <ItemSummary showsKind item={row} matchedWords={matchedWords} />
+        <ItemSummary showsKind item={row} search={search} />
       </TouchableRipple>
     );
 
@@ -95,15 +99,27 @@ const PickerList = ({
 
   return (
     <>
-      <View style={overlayStyles.sheetSearch}>
+      <View style={styles.searchRow}>
         <SearchField
           label={t("library.search")}
           value={query}
           onChange={setQuery}
         />
       </View>
+      <ChipBar>
+        {kinds.map((kind) => (
+          <Chip
+            key={kind}
+            label={t(`library.tabs.${kind}`)}
+            isSelected={kind === chosenKind}
+            onPress={() => {
+              setChosenKind(kind === chosenKind ? null : kind);
+            }}
+          />
+        ))}
+      </ChipBar>
       <ResultList
-        scrollResetKey={query}
+        scrollResetKey={[chosenKind, query].join()}
         data={rows}
         keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
         getItemType={(row) => typeof row}

@@ -11,15 +11,15 @@ import { useStore } from "zustand";
 /** `isLoading` is true while more items may still appear for the same query. */
 export const useLibrarySearch = (
   query: string,
-): LibrarySearchResult & { isLoading: boolean } => {
+): { search: LibrarySearchResult; isLoading: boolean } => {
   const index = useStore(getLibraryIndexStore(useSession().client.store));
   const isPulling = useReplica(
     ({ loadState, isOnline }) => loadState !== "ready" && isOnline,
   );
   const deferredQuery = useDeferredValue(query);
-  const result = useMemo(
+  const search = useMemo(
     () => searchLibrary(index, deferredQuery),
     [index, deferredQuery],
   );
-  return { ...result, isLoading: isPulling || index.phase !== "complete" };
+  return { search, isLoading: isPulling || index.phase !== "complete" };
 };

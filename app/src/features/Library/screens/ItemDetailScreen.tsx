@@ -46,7 +46,8 @@ export const ItemDetailScreen = ({
   const shared = useSharedStyles();
   const { project, actor } = useProject();
   const records = useReplica((state) => state.records);
-  const { matchedWords } = useLibrarySearch(params.query ?? "");
+  const { search } = useLibrarySearch(params.query ?? "");
+  const { matchedWords } = search;
   const restore = useItemRestore(params.itemId);
   const item = records.get("libraryItems", params.itemId);
   const isManager = canManageProject(actor);
@@ -119,7 +120,7 @@ export const ItemDetailScreen = ({
           </View>
         </View>
         <AttachmentCard item={item} />
-        <ItemText text={item.body} matchedWords={matchedWords} />
+        <ItemText item={item} search={search} />
         {item.stageTags.length > 0 && (
           <Section title={t("library.fields.stageTags")}>
             <View style={shared.wrappingRow}>

@@ -33,12 +33,7 @@ export const useLibraryStyles = createStyles((colors) => ({
     columnGap: SPACING.xs,
     paddingHorizontal: 2,
   },
-  tabCount: {
-    overflow: "hidden",
-    paddingHorizontal: 6,
-    borderRadius: CONTROL_RADIUS,
-    backgroundColor: colors.mutedSurface,
-  },
+  tabCount: { fontWeight: "400" },
   accentText: { color: colors.accent },
   listContent: { paddingTop: SPACING.md },
   cardSpacing: { paddingBottom: SPACING.sm },

@@ -1,27 +1,28 @@
 import { Button } from "@app/components/Button";
 import { Card } from "@app/components/Card";
-import { shortenText } from "@chalkline/common/search/highlight";
+import type { LibraryItem } from "@chalkline/common/schemas/records/library";
+import { shortenBody } from "@chalkline/common/search/highlight";
+import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HighlightedText } from "../HighlightedText";
 
+const SHORTENED_LENGTH = 1_500;
+
 /** A long text starts shortened around its first match, so that what follows it stays in reach. */
 export const ItemText = memo(function ItemText({
-  text,
-  matchedWords,
+  item,
+  search,
 }: {
-  text: string;
-  matchedWords: ReadonlySet<string>;
+  item: LibraryItem;
+  search: LibrarySearchResult;
 }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (text === "") return null;
+  if (item.body === "") return null;
   const visibleText = isExpanded
-    ? text
-    : shortenText(text, matchedWords, {
-        maxLength: 1_500,
-        leadingWordCount: 20,
-      });
+    ? item.body
+    : shortenBody(item, search, SHORTENED_LENGTH);
   return (
     <Card>
       {/* One view per paragraph: iOS draws nothing for a very tall text view. */}
@@ -31,10 +32,10 @@ export const ItemText = memo(function ItemText({
           selectable
           variant="bodyLarge"
           text={paragraph}
-          matchedWords={matchedWords}
+          matchedWords={search.matchedWords}
         />
       ))}
-      {visibleText !== text && (
+      {visibleText !== item.body && (
         <Button
           mode="text"
           label={t("library.detail.showFullText")}

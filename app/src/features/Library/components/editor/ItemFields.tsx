@@ -1,4 +1,3 @@
-import { Chip } from "@app/components/Chip";
 import { SelectField } from "@app/components/SelectField";
 import { TextField } from "@app/components/TextField";
 import type { Form } from "@app/hooks/useForm";
@@ -24,18 +23,14 @@ export const ItemFields = ({
   const isTemplate = values.kind === "template";
   return (
     <>
-      <View style={shared.chipRow}>
-        {LIBRARY_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`library.kinds.${kind}`)}
-            isSelected={kind === values.kind}
-            onPress={() => {
-              setValues({ kind });
-            }}
-          />
-        ))}
-      </View>
+      <SelectField
+        label={t("library.fields.kind")}
+        options={LIBRARY_KINDS.map((kind) => ({
+          value: kind,
+          label: t(`library.kinds.${kind}`),
+        }))}
+        {...getFieldProps("kind")}
+      />
       <TextField
         label={t("library.fields.title")}
         {...getFieldProps("title")}

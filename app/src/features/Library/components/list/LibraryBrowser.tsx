@@ -37,10 +37,10 @@ export const LibraryBrowser = (): ReactNode => {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(EMPTY_LIBRARY_FILTER);
   const [tabChoice, setTabChoice] = useState<TabChoice>({ kind: "standard" });
-  const { items, matchedWords, isLoading } = useLibrarySearch(query);
+  const { search, isLoading } = useLibrarySearch(query);
   const itemsByKind = useMemo(
-    () => filterItemsByKind(items, filter),
-    [items, filter],
+    () => filterItemsByKind(search.items, filter),
+    [search, filter],
   );
 
   const searchKey = JSON.stringify([query, filter]);
@@ -108,7 +108,7 @@ export const LibraryBrowser = (): ReactNode => {
                 navigation.navigate("LibraryItem", { itemId: item.id, query });
               }}
             >
-              <ItemSummary item={item} matchedWords={matchedWords} />
+              <ItemSummary item={item} search={search} />
             </Card>
           </View>
         )}

@@ -8,8 +8,8 @@ import {
 import { LIBRARY_SCOPES } from "@chalkline/common/schemas/library";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView } from "react-native";
-import { useLibraryStyles } from "../../styles/useLibraryStyles";
+import { Keyboard } from "react-native";
+import { ChipBar } from "../ChipBar";
 
 export const LibraryFilterBar = ({
   filter,
@@ -19,18 +19,11 @@ export const LibraryFilterBar = ({
   onChange: (filter: LibraryFilter) => void;
 }): ReactNode => {
   const { t } = useTranslation();
-  const styles = useLibraryStyles();
   const items = useCollection("libraryItems");
   const [isChoosingTag, setIsChoosingTag] = useState(false);
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.filters}
-        contentContainerStyle={styles.filtersContent}
-      >
+      <ChipBar>
         <Chip
           icon="tag-outline"
           label={filter.tag ?? t("library.list.tag")}
@@ -53,7 +46,7 @@ export const LibraryFilterBar = ({
             }}
           />
         ))}
-      </ScrollView>
+      </ChipBar>
       {isChoosingTag && (
         <OptionSheet
           title={t("library.list.tag")}
