@@ -10,7 +10,7 @@ import { startTestServer } from "@chalkline/dev/testing/server";
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { fillField, launchApp, pressControl } from "./support/app";
 
-const PDF_TIMEOUT_MS = 90_000;
+const PDF_TIMEOUT_MS = 60_000;
 
 let server;
 beforeAll(async () => {

@@ -7,7 +7,7 @@ import {
   groupNotesByStage,
   type StageGroup,
 } from "../rules/reports";
-import type { Report, ReportContent } from "../schemas/reports";
+import type { NoteOverride, Report, ReportContent } from "../schemas/reports";
 import { computeStats } from "../stats/computeStats";
 import type { Block, BlockDocument } from "./blocks";
 import {
@@ -74,6 +74,24 @@ const buildTitleFacts = (
   };
 };
 
+const buildFinding = (
+  context: DocumentContext,
+  note: Note,
+  override: NoteOverride | undefined,
+): Block[] => {
+  const photos = getIncludedPhotos(context.records, note.id, override);
+  return [
+    { type: "heading", level: 3, spans: [{ text: formatNoteLabel(note) }] },
+    // Photos often continue on the next page, so their title names the note.
+    ...buildNoteBlocks(context, note, photos, PHOTO_COLUMN_COUNT).map(
+      (block) =>
+        block.type === "photos" && note.noteNumber !== null
+          ? { ...block, title: `${block.title} (#${note.noteNumber})` }
+          : block,
+    ),
+  ];
+};
+
 const buildFindings = (
   context: DocumentContext,
   { stageId, notes }: StageGroup,
@@ -84,15 +102,9 @@ const buildFindings = (
     t("reports.document.findings", {
       stage: formatStagePath(records, stageId, t),
     }),
-    notes.flatMap((note): Block[] => [
-      { type: "heading", level: 3, spans: [{ text: formatNoteLabel(note) }] },
-      ...buildNoteBlocks(
-        context,
-        note,
-        getIncludedPhotos(records, note.id, noteOverrides[note.id]),
-        PHOTO_COLUMN_COUNT,
-      ),
-    ]),
+    notes.flatMap((note) =>
+      buildFinding(context, note, noteOverrides[note.id]),
+    ),
   );
 };
 

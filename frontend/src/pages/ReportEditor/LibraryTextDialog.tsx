@@ -21,10 +21,8 @@ export const LibraryTextDialog = ({
   const { t } = useTranslation();
   const index = useStore(getLibraryIndexStore(useSession().client.store));
   const [query, setQuery] = useState("");
-  const { items, matchedWords } = useMemo(
-    () => searchLibrary(index, query),
-    [index, query],
-  );
+  const search = useMemo(() => searchLibrary(index, query), [index, query]);
+  const { items } = search;
   const searchInput = useRef<HTMLInputElement>(null);
 
   // React's autoFocus would run before the dialog is shown.
@@ -59,9 +57,7 @@ export const LibraryTextDialog = ({
             }}
           >
             <strong>{formatCitation(item)}</strong>
-            <span className="muted truncated">
-              {getExcerpt(item.body, matchedWords)}
-            </span>
+            <span className="muted truncated">{getExcerpt(item, search)}</span>
           </button>
         ))}
         {items.length > MAX_LISTED_ITEMS && (
