@@ -50,7 +50,7 @@ export const buildDashboard = (
       buildStageChart(context, view),
       buildAssigneeChart(context),
       buildRaisedChart(context, view),
-      buildBacklogChart(context),
+      buildBacklogChart(context, view),
       buildLibraryItemChart(context),
       buildLocationChart(context),
     ],

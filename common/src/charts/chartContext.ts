@@ -74,7 +74,9 @@ export const createChart = (
     Partial<Chart>,
 ): Chart => ({
   title: t(`stats.charts.${fields.id}.title`),
-  description: t(`stats.charts.${fields.id}.description`),
+  description: t(`stats.charts.${fields.id}.description`, {
+    period: t(`stats.interval.${stats.interval}`).toLowerCase(),
+  }),
   series: [],
   emptyMessage: t("stats.noData"),
   totalCount: stats.notes.length,

@@ -11,7 +11,7 @@ interface DatePreset {
   filter: NoteFilter;
 }
 
-/** Returns "Whole project" and the last 7, 30 and 90 days, which include `today`. */
+/** Returns the whole project and the last 7, 30 and 90 days, which include `today`. */
 export const listDatePresets = (
   filter: NoteFilter,
   today: string,

@@ -70,10 +70,3 @@ export const buildHeadlines = ({
     },
   ];
 };
-
-/** Returns "Overdue: 3, 25.0% of notes", for screen readers. */
-export const describeHeadline = ({
-  label,
-  valueText,
-  caption,
-}: Headline): string => `${label}: ${valueText}, ${caption}`;

@@ -10,7 +10,6 @@ const LABEL_GAP = 6;
 const PLOT_TOP = 20;
 const AXIS_HEIGHT = 24;
 const TICK_COUNT = 4;
-const AXIS_LABEL_SPACING = 72;
 const MIN_SLOT_WIDTH = 6;
 const MAX_COLUMN_WIDTH = 56;
 const COLUMN_WIDTH_RATIO = 0.74;
@@ -72,22 +71,22 @@ const getPageBounds = (
 };
 
 /** Labels every nth column, leaving out a label that would cross the right edge. */
-const layoutPeriodLabels = (columns: Column[], width: number): Label[] =>
-  columns.flatMap(({ row, slot }, index) => {
-    const text = row.axisLabel ?? row.label;
-    const x = slot.x + slot.width / 2;
-    const isShown =
-      index % Math.ceil(AXIS_LABEL_SPACING / slot.width) === 0 &&
-      x + estimateMaxWidth([text]) / 2 <= width;
-    return isShown
-      ? {
-          text,
-          x,
-          y: slot.y + slot.height + LABEL_FONT_SIZE + LABEL_GAP,
-          textAnchor: "middle",
-        }
-      : [];
+const layoutPeriodLabels = (columns: Column[], width: number): Label[] => {
+  const getText = ({ row }: Column): string => row.axisLabel ?? row.label;
+  const labelWidth = estimateMaxWidth(columns.map(getText));
+  return columns.flatMap((column, index) => {
+    const { slot } = column;
+    const x = Math.max(slot.x + slot.width / 2, labelWidth / 2);
+    const step = Math.ceil((labelWidth + 2 * LABEL_GAP) / slot.width);
+    if (index % step !== 0 || x + labelWidth / 2 > width) return [];
+    return {
+      text: getText(column),
+      x,
+      y: slot.height + LABEL_FONT_SIZE + LABEL_GAP,
+      textAnchor: "middle",
+    };
   });
+};
 
 /** Labels all the columns or, if one label would not fit, none. */
 const layoutTotalLabels = (

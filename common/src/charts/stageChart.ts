@@ -21,6 +21,9 @@ const findDrilledGroup = (
 ): StageGroup | undefined =>
   stats.byStage.groups.find(({ stage }) => stage.id === view.drill);
 
+const hasSubStages = ({ stats }: ChartContext, stageId: string): boolean =>
+  stats.byStage.groups.some(({ stage }) => stage.parentId === stageId);
+
 /** Returns the children of `parent`, largest first, then the notes that are in none of them. */
 const listLevelGroups = (
   { stats, t }: ChartContext,
@@ -76,12 +79,10 @@ export const buildStageChart = (
   context: ChartContext,
   view: ChartView,
 ): Chart => {
-  const { stats, t } = context;
+  const { t } = context;
   const parent = findDrilledGroup(context, view);
   const split = createSeveritySplit(context);
-  const parentIds = new Set(
-    stats.byStage.groups.map(({ stage }) => stage.parentId),
-  );
+
   return createChart(context, {
     id: "stage",
     kind: "bars",
@@ -90,7 +91,7 @@ export const buildStageChart = (
     breadcrumbs: parent ? listBreadcrumbs(context, parent) : [],
     rows: listLevelGroups(context, parent).map((group) => ({
       ...createSplitRow(context, group, split),
-      drillDown: parentIds.has(group.key)
+      drillDown: hasSubStages(context, group.key)
         ? {
             label: t("stats.stages.drillDown", { name: group.label }),
             changes: { drill: group.key },
@@ -100,12 +101,16 @@ export const buildStageChart = (
   });
 };
 
-/** Splits by the largest stages of the level that the stage chart shows; "Other" takes the rest. */
-export const createStageSplit = (
-  context: ChartContext,
-  view: ChartView,
-): Split => {
-  const groups = listLevelGroups(context, findDrilledGroup(context, view)).sort(
+/** Splits by the largest stages of the first level at which the notes differ; "Other" takes the rest. */
+export const createStageSplit = (context: ChartContext): Split => {
+  const { stats, t } = context;
+  const commonParent = stats.byStage.groups
+    .filter(
+      ({ stage, notes }) =>
+        notes.length === stats.notes.length && hasSubStages(context, stage.id),
+    )
+    .at(-1);
+  const groups = listLevelGroups(context, commonParent).sort(
     compareLargestFirst,
   );
   const series: Split["series"] = [];
@@ -118,10 +123,10 @@ export const createStageSplit = (
     for (const { stageId } of notes) keysByStageId.set(stageId, group.key);
     coveredCount += notes.length;
   }
-  if (coveredCount < context.stats.notes.length)
+  if (coveredCount < stats.notes.length)
     series.push({
       key: OTHER_STAGES_KEY,
-      label: context.t("stats.stages.other"),
+      label: t("stats.stages.other"),
       ...OTHER_STAGES_FILL,
     });
   return {

@@ -1,13 +1,19 @@
+import type { Status } from "../schemas/records/notes";
 import { INTERVALS } from "../stats/periods";
 import type { Chart, ChartControl } from "./chart";
-import { createChart, type ChartContext } from "./chartContext";
-import { MEASURES, SPLITS, type ChartView } from "./chartView";
 import {
-  formatAxisLabel,
+  createChart,
+  OPEN_CRITERIA,
+  type ChartContext,
+  type LazyNotes,
+} from "./chartContext";
+import { BACKLOG_SCOPES, MEASURES, SPLITS, type ChartView } from "./chartView";
+import {
+  createAxisFormatter,
   formatDateLabel,
   formatPeriodLabel,
 } from "./periodLabels";
-import { listStatusSeries } from "./series";
+import { listStatusSeries, type Series } from "./series";
 import {
   createSeveritySplit,
   createSplitRow,
@@ -39,7 +45,8 @@ export const buildRaisedChart = (
     split: selectedSplit = "severity",
     measure: selectedMeasure = "count",
   } = view;
-  const noteSplit = SPLIT_FACTORIES[selectedSplit](context, view);
+  const noteSplit = SPLIT_FACTORIES[selectedSplit](context);
+  const formatAxisLabel = createAxisFormatter(stats, language);
   return createChart(context, {
     id: "raised",
     kind: "columns",
@@ -74,45 +81,61 @@ export const buildRaisedChart = (
         criteria: period,
       };
       return {
-        axisLabel: formatAxisLabel(fromDate, stats.interval, language),
+        axisLabel: formatAxisLabel(fromDate),
         ...createSplitRow(context, group, noteSplit),
       };
     }),
   });
 };
 
-export const buildBacklogChart = (context: ChartContext): Chart => {
+export const buildBacklogChart = (
+  context: ChartContext,
+  { backlog: selectedScope = "all" }: ChartView,
+): Chart => {
   const { stats, language, t, createMark } = context;
-  const statusSeries = listStatusSeries(t);
+  // Closed notes pile up over the years, and dwarf the unresolved ones.
+  const statusSeries = listStatusSeries(t).filter(
+    ({ key }) =>
+      selectedScope === "all" || OPEN_CRITERIA.statuses?.includes(key),
+  );
+  const formatAxisLabel = createAxisFormatter(stats, language);
   return createChart(context, {
     id: "backlog",
     kind: "columns",
     categoryLabel: t("stats.periodEnd"),
     series: statusSeries,
-    controls: [createIntervalControl(context)],
+    controls: [
+      createIntervalControl(context),
+      {
+        label: t("stats.backlog.label"),
+        options: BACKLOG_SCOPES.map((backlog) => ({
+          label: t(`stats.backlog.${backlog}`),
+          changes: { backlog },
+          isSelected: backlog === selectedScope,
+        })),
+      },
+    ],
     rows: stats.periods.map(({ toDate, backlog }, periodIndex) => {
       const label = formatDateLabel(toDate, language);
-      const totalCount = Object.values(backlog).reduce(
-        (sum, count) => sum + count,
-      );
+      const getNotes = (seriesList: Series<Status>[]): LazyNotes => ({
+        length: seriesList.reduce((sum, { key }) => sum + backlog[key], 0),
+        list: () =>
+          seriesList.flatMap(({ key }) =>
+            stats.listBacklogNotes(periodIndex, key),
+          ),
+      });
       return {
         key: toDate,
         label,
-        axisLabel: formatAxisLabel(toDate, stats.interval, language),
+        axisLabel: formatAxisLabel(toDate),
         total: createMark(
           label,
-          {
-            length: totalCount,
-            list: () => stats.listBacklogNotes(periodIndex),
-          },
-          { toDate },
+          getNotes(statusSeries),
+          selectedScope === "all" ? { toDate } : undefined,
         ),
         segments: statusSeries.map((series) => ({
           series,
-          ...createMark(`${label} · ${series.label}`, {
-            length: backlog[series.key],
-            list: () => stats.listBacklogNotes(periodIndex, series.key),
-          }),
+          ...createMark(`${label} · ${series.label}`, getNotes([series])),
         })),
       };
     }),

@@ -13,8 +13,8 @@ export interface PeriodStats extends Period {
 
 export interface HistoryStats {
   periods: PeriodStats[];
-  /** Returns the notes that `periods[periodIndex].backlog[status]` counts; without `status`, all of them. */
-  listBacklogNotes: (periodIndex: number, status?: Status) => Note[];
+  /** Returns the notes that `periods[periodIndex].backlog[status]` counts. */
+  listBacklogNotes: (periodIndex: number, status: Status) => Note[];
   /** From creation to the latest resolution, over the notes that are now resolved or closed. */
   medianResolutionDays: number | null;
 }
@@ -103,7 +103,7 @@ export const computeHistoryStats = (
           (span) =>
             span.startIndex <= periodIndex &&
             periodIndex < span.endIndex &&
-            (!status || span.status === status),
+            span.status === status,
         )
         .map(({ note }) => note),
     medianResolutionDays: getMedian(resolutionDays),

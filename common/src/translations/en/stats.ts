@@ -5,7 +5,7 @@ export const stats = {
   noMatchHint: "No notes match. Choose a longer period, or clear the filters.",
   incomplete:
     "This project hasn't finished downloading, so these figures are incomplete. Connect to get the rest.",
-  range: { label: "Period", all: "Whole project", days: "{{days}} days" },
+  range: { label: "Period", all: "All time", days: "{{days}} days" },
   headlines: {
     label: "Headline figures",
     total: "Total notes",
@@ -17,8 +17,8 @@ export const stats = {
     resolvedShare: "{{percentage}} dealt with",
     share: "{{percentage}} of notes",
     resolvedCount_zero: "Nothing resolved yet",
-    resolvedCount_one: "Over {{count}} resolved or closed",
-    resolvedCount_other: "Over {{count, number}} resolved or closed",
+    resolvedCount_one: "Of {{count}} resolved or closed",
+    resolvedCount_other: "Of {{count, number}} resolved or closed",
   },
   charts: {
     severity: {
@@ -30,10 +30,10 @@ export const stats = {
       title: "By stage",
       description: "Notes by severity, sub-stages included",
     },
-    raised: { title: "Notes raised", description: "New notes in each period" },
+    raised: { title: "Notes raised", description: "New notes per {{period}}" },
     backlog: {
       title: "Backlog",
-      description: "The status of these notes at the end of each period",
+      description: "The status of these notes at the end of each {{period}}",
     },
     assignee: { title: "Open by assignee", description: "Most overdue first" },
     age: {
@@ -76,6 +76,11 @@ export const stats = {
   periodEnd: "End of period",
   interval: { label: "Group by", day: "Day", week: "Week", month: "Month" },
   split: "Split by",
+  backlog: {
+    label: "Statuses shown",
+    all: "All statuses",
+    unresolved: "Unresolved",
+  },
   measure: { label: "Show as", count: "Count", percentage: "Percentage" },
   showTable: "Show as a table",
   showChart: "Show as a chart",

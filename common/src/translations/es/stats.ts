@@ -36,11 +36,11 @@ export const stats = {
     },
     raised: {
       title: "Notas registradas",
-      description: "Notas nuevas en cada periodo",
+      description: "Notas nuevas por {{period}}",
     },
     backlog: {
       title: "Trabajo pendiente",
-      description: "El estado de estas notas al final de cada periodo",
+      description: "El estado de estas notas al final de cada {{period}}",
     },
     assignee: {
       title: "Abiertas por responsable",
@@ -86,6 +86,11 @@ export const stats = {
   periodEnd: "Fin del periodo",
   interval: { label: "Agrupar por", day: "Día", week: "Semana", month: "Mes" },
   split: "Dividir por",
+  backlog: {
+    label: "Estados mostrados",
+    all: "Todos los estados",
+    unresolved: "Sin resolver",
+  },
   measure: {
     label: "Mostrar como",
     count: "Cantidad",

@@ -23,21 +23,25 @@ const Bar = ({
   return (
     <li>
       <div className="mark-line">
-        <MarkLabel mark={row.total} />
-        {drillDown && (
-          <button
-            type="button"
-            className="drill-button no-print"
-            aria-label={drillDown.label}
-            onClick={() => {
-              onViewChange(drillDown.changes);
-            }}
-          >
-            {t("stats.stages.subStages")}
-            <ChevronRight />
-          </button>
-        )}
-        {row.alert && <small className="error-text nowrap">{row.alert}</small>}
+        <div>
+          <MarkLabel mark={row.total} />
+          {drillDown && (
+            <button
+              type="button"
+              className="drill-button no-print"
+              aria-label={drillDown.label}
+              onClick={() => {
+                onViewChange(drillDown.changes);
+              }}
+            >
+              {t("stats.stages.subStages")}
+              <ChevronRight />
+            </button>
+          )}
+          {row.alert && (
+            <small className="error-text nowrap">{row.alert}</small>
+          )}
+        </div>
         <MarkFigures mark={row.total} />
       </div>
       <svg className="bar" aria-hidden>

@@ -1,7 +1,4 @@
-import {
-  describeHeadline,
-  type Headline,
-} from "@chalkline/common/charts/headlines";
+import type { Headline } from "@chalkline/common/charts/headlines";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMarkActions } from "./markActions";
@@ -20,7 +17,7 @@ export const Headlines = ({
           key={headline.id}
           type="button"
           className="card headline"
-          aria-label={describeHeadline(headline)}
+
           disabled={headline.mark.count === 0}
           onClick={() => {
             openMark(headline.mark);

@@ -28,8 +28,14 @@
 .mark-line {
   display: flex;
   align-items: center;
-  gap: 4px;
+  justify-content: space-between;
   margin-inline: -6px;
+}
+.mark-line > div {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  min-width: 0;
 }
 .mark-label,
 .mark-figures,
@@ -67,7 +73,6 @@
   color: var(--on-accent-surface);
 }
 .mark-figures {
-  margin-left: auto;
   font-variant-numeric: tabular-nums;
 }
 .mark-figures:enabled b {
@@ -78,7 +83,7 @@
   font-weight: 400;
 }
 .percentage {
-  min-width: 54px;
+  min-width: 64px;
   color: var(--muted-text);
   text-align: right;
 }

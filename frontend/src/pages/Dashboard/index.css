@@ -143,7 +143,12 @@
   }
 }
 
+/* Gives a portrait sheet the desktop layout, in about two pages. */
+@media print {
+  .dashboard {
+    zoom: 0.75;
+  }
+}
 @page dashboard {
-  size: landscape;
   margin: 10mm;
 }

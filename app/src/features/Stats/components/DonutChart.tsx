@@ -62,7 +62,7 @@ export const DonutChart = ({ chart }: { chart: Chart }): ReactNode => {
             <Swatch fill={series} />
             <View style={shared.fill}>
               <Text variant="bodyMedium">{row.label}</Text>
-              <View style={shared.wrappingRow}>
+              <View style={styles.donutFigures}>
                 <MarkFigures mark={row.total} />
               </View>
             </View>

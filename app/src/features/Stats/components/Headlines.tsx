@@ -1,9 +1,6 @@
 import { useContentStyles } from "@app/components/styles/useContentStyles";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
-import {
-  describeHeadline,
-  type Headline,
-} from "@chalkline/common/charts/headlines";
+import type { Headline } from "@chalkline/common/charts/headlines";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -24,7 +21,7 @@ export const Headlines = ({
         <MarkButton
           key={headline.id}
           mark={headline.mark}
-          label={describeHeadline(headline)}
+          label={`${headline.label}: ${headline.valueText}, ${headline.caption}`}
           style={[card, styles.headline]}
         >
           <Text

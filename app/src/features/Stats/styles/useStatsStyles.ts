@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 export const useStatsStyles = createStyles((colors) => ({
   presets: { flexGrow: 0, flexShrink: 0 },
   presetsContent: {
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
@@ -37,7 +37,7 @@ export const useStatsStyles = createStyles((colors) => ({
   pressedMark: { backgroundColor: colors.mutedSurface },
   count: { fontWeight: "700", fontVariant: ["tabular-nums"] },
   percentage: {
-    minWidth: 48,
+    minWidth: 58,
     textAlign: "right",
     color: colors.mutedText,
     fontVariant: ["tabular-nums"],
@@ -51,6 +51,11 @@ export const useStatsStyles = createStyles((colors) => ({
     position: "absolute",
     alignItems: "center",
     pointerEvents: "none",
+  },
+  donutFigures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
   },
   barRow: { gap: 6, paddingVertical: SPACING.sm },
   expandableRow: {
@@ -90,9 +95,9 @@ export const useStatsStyles = createStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  tableLabel: { width: 128, flexGrow: 1, paddingVertical: SPACING.sm },
+  tableLabel: { width: 104, flexGrow: 1, paddingVertical: SPACING.sm },
   tableCell: {
-    width: 76,
+    width: 64,
     paddingLeft: SPACING.xs,
     alignItems: "flex-end",
     textAlign: "right",
