@@ -110,7 +110,7 @@ const renderAndRelease = async (
   if (!isFirstPdf) await deletePdf(context, pdf.url);
 };
 
-/** Handles PREPARE_FORWARD_JOB. Several jobs for one forward may run at once. */
+/** Handles PREPARE_FORWARD_JOB. A job that missed its heartbeat may run beside its retry. */
 export const prepareForward = async (
   context: ServerContext,
   forwardId: string,

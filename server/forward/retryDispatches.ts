@@ -8,7 +8,7 @@ import {
   type ForwardWriter,
 } from "./forwardRows";
 import { PREPARE_FORWARD_JOB } from "./jobs";
-import { releaseDispatches } from "./transitions";
+import { isQueued, releaseDispatches } from "./transitions";
 
 const requeueDispatches = async (
   context: ServerContext,
@@ -27,6 +27,8 @@ const requeueDispatches = async (
   await writer.updateForward({
     photoDeadline: getPhotoDeadline(context.getNow()),
   });
+  // While another dispatch is queued, the forward already has a job.
+  if (writer.dispatches.some(isQueued)) return;
   await enqueueJob(context, writer.transaction, PREPARE_FORWARD_JOB, {
     forwardId,
   });

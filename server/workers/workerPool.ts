@@ -17,7 +17,8 @@ export const createWorkerPool = (
 ): WorkerPool => {
   const pool = new Piscina({
     execArgv,
-    minThreads: 0,
+    // One thread keeps its modules loaded, however long the server is idle.
+    minThreads: 1,
     // One core stays free for requests.
     maxThreads: Math.min(MAX_THREADS, Math.max(2, availableParallelism() - 1)),
     idleTimeout: IDLE_TIMEOUT_MS,

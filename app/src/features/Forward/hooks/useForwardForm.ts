@@ -46,13 +46,13 @@ export const useForwardForm = (
       dispatches.filter(({ forwardId }) => forwardId === earlierForwardId),
     ),
   );
-  // One id per form, so that a second tap while the screen closes sends nothing more.
-  const [id] = useState(() => createUuid());
   const [values, replaceValues] = useState(initialValues);
   const [showsErrors, setShowsErrors] = useState(false);
   const errors = describeForwardErrors(values, memberships, t);
 
   const submission = useAction(async () => {
+    // A second tap while the screen closes sends nothing.
+    if (!navigation.isFocused()) return;
     setShowsErrors(true);
     if (Object.keys(errors).length > 0) return;
     await client.enqueueRequest({
@@ -60,7 +60,10 @@ export const useForwardForm = (
       projectId: note.projectId,
       noteId: note.id,
       title: note.title,
-      request: forwardRequestSchema.parse({ id, ...toRequestFields(values) }),
+      request: forwardRequestSchema.parse({
+        id: createUuid(),
+        ...toRequestFields(values),
+      }),
     });
     device.playSuccessHaptic();
     showToast(t(isOnline ? "forward.list.sending" : "forward.list.offline"));
