@@ -1,3 +1,4 @@
+import { warmUpRenderer } from "./pdf/warmUpRenderer";
 import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import http from "node:http";
@@ -41,6 +42,7 @@ const server = await createServer({
 });
 httpServer.on("request", server.handleRequest);
 
+await warmUpRenderer(server.context);
 await once(httpServer.listen(env.PORT, env.HOST), "listening");
 logger.info({ address: httpServer.address() }, "Server is listening");
 
