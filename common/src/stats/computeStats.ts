@@ -1,11 +1,8 @@
 import { isOpen, isOverdue, isSeriousOrUrgent } from "../rules/noteState";
 import type { NoteFilter } from "../schemas/noteFilter";
 import type { Note, Severity, Status } from "../schemas/records/notes";
-import {
-  filterNotes,
-  getSortedNotes,
-  type FilterContext,
-} from "../search/filterNotes";
+import { filterNotes, type FilterContext } from "../search/filterNotes";
+import { getSortedNotes } from "../search/sortNotes";
 import { createDayConverter, fromEpochDay, toEpochDay } from "./epochDays";
 import { groupBySeverity, groupByStatus } from "./groupNotes";
 import { computeHistoryStats, type HistoryStats } from "./historyStats";
