@@ -1,7 +1,11 @@
 import { runQuery } from "@chalkline/dev/database";
 import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { createNote } from "@chalkline/dev/testing/notes";
-import { addMember, createProject, createTeam } from "@chalkline/dev/testing/projects";
+import {
+  addMember,
+  createProject,
+  createTeam,
+} from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { fillField, launchApp, pressControl, restartApp } from "./support/app";
@@ -15,7 +19,8 @@ beforeEach(async () => {
   team = await createTeam(server);
 });
 
-const launchAsInspector = () => launchApp(server, team.inspector, team.project.id);
+const launchAsInspector = () =>
+  launchApp(server, team.inspector, team.project.id);
 
 const expectRegistration = (expectedDevice) =>
   waitFor(async () => {
@@ -70,13 +75,16 @@ describe("permission and registration", () => {
 });
 
 describe("taps", () => {
-  const tapNotification = ({ device }, data) => act(async () => device.notifications.emitTap(data));
+  const tapNotification = ({ device }, data) =>
+    act(async () => device.notifications.emitTap(data));
 
   /** Returns the target of a note in a project that the phone has not listed yet. */
   const createNoteInNewProject = async () => {
     const project = await createProject(team.manager, { name: "Block B" });
     await addMember(team.manager, project.id, team.inspector, "inspector");
-    const note = await createNote(team.manager, project.id, { body: "Seen in Block B" });
+    const note = await createNote(team.manager, project.id, {
+      body: "Seen in Block B",
+    });
     return { type: "note", projectId: project.id, noteId: note.id };
   };
 
@@ -91,8 +99,15 @@ describe("taps", () => {
   it("opens a note's chat above the note, once for two taps", async () => {
     const note = await createNote(team.inspector, team.project.id);
     const phone = await launchAsInspector();
-    await sendChatMessage(server.url, team.manager, { chatId: note.id, text: "Is it propped?" });
-    const target = { type: "noteChat", projectId: team.project.id, noteId: note.id };
+    await sendChatMessage(server.url, team.manager, {
+      chatId: note.id,
+      text: "Is it propped?",
+    });
+    const target = {
+      type: "noteChat",
+      projectId: team.project.id,
+      noteId: note.id,
+    };
 
     await tapNotification(phone, target);
     await screen.findByText("Is it propped?");
@@ -121,6 +136,8 @@ describe("taps", () => {
 
     await tapNotification(phone, { type: "notes", projectId: project.id });
 
-    expect(await screen.findByText("You are no longer a member of this project.")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("You are no longer a member of this project."),
+    ).toBeOnTheScreen();
   });
 });

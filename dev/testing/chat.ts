@@ -31,7 +31,17 @@ export const sendChatMessage = async (
 export const PDF_BYTES = Buffer.from("%PDF-1.4\n%%EOF\n");
 
 /** Uploads PDF_BYTES, and returns the `pdfUrl` for a message. */
-export const uploadPdf = async (user: TestUser, projectId: string, fileName: string): Promise<string> => {
-  const { url } = await requireSuccess(uploadMedia(user, { projectId, kind: "pdf" }, { bytes: PDF_BYTES, fileName }));
+export const uploadPdf = async (
+  user: TestUser,
+  projectId: string,
+  fileName: string,
+): Promise<string> => {
+  const { url } = await requireSuccess(
+    uploadMedia(
+      user,
+      { projectId, kind: "pdf" },
+      { bytes: PDF_BYTES, fileName },
+    ),
+  );
   return url;
 };

@@ -30,9 +30,16 @@ export const registerTestDevice = async (
 };
 
 /** Resolves when every job of `queueName` has completed, so that a missing push is final. */
-export const waitForPushJobs = async (databaseUrl: string, queueName = "send-note-pushes"): Promise<void> => {
+export const waitForPushJobs = async (
+  databaseUrl: string,
+  queueName = "send-note-pushes",
+): Promise<void> => {
   await waitUntil(async () => {
-    const jobs = await runQuery(databaseUrl, "select from pgboss.job where name = $1 and state <> 'completed'", [queueName]);
+    const jobs = await runQuery(
+      databaseUrl,
+      "select from pgboss.job where name = $1 and state <> 'completed'",
+      [queueName],
+    );
     return jobs.length === 0;
   });
 };

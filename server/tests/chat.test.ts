@@ -22,23 +22,48 @@ beforeEach(async () => {
   chatId = team.project.id;
 });
 
-const sendMessage = (fields = {}, user = team.inspector) => sendChatMessage(server.url, user, { chatId, text: "Props are in", ...fields });
+const sendMessage = (fields = {}, user = team.inspector) =>
+  sendChatMessage(server.url, user, {
+    chatId,
+    text: "Props are in",
+    ...fields,
+  });
 
-const getPage = (after?, threadId = chatId) => requireSuccess(team.manager.http.get(`/chats/${threadId}/messages`, { params: { after } }));
+const getPage = (after?, threadId = chatId) =>
+  requireSuccess(
+    team.manager.http.get(`/chats/${threadId}/messages`, { params: { after } }),
+  );
 
 const waitForMessages = (socket, count) =>
-  waitUntil(() => socket.getEvents("message:new").length >= count && socket.getEvents("message:new"));
+  waitUntil(
+    () =>
+      socket.getEvents("message:new").length >= count &&
+      socket.getEvents("message:new"),
+  );
 
 const sendBurst = (socket, count) => {
-  for (let index = 0; index < count; index++) socket.send("message:send", { id: randomUUID(), chatId, text: String(index) });
+  for (let index = 0; index < count; index++)
+    socket.send("message:send", {
+      id: randomUUID(),
+      chatId,
+      text: String(index),
+    });
 };
 
 describe("sending", () => {
   it("acknowledges a message with its stored form", async () => {
     const id = randomUUID();
 
-    expect(await sendMessage({ id, text: " Ø12 裂缝\r\n🚧\0 " }, team.responsible)).toMatchObject({
-      id, chatId, sequence: 1, authorId: team.responsible.id, text: "Ø12 裂缝\n🚧", pdfUrl: null, createdAt: expect.stringMatching(/^\d{4}-.+Z$/),
+    expect(
+      await sendMessage({ id, text: " Ø12 裂缝\r\n🚧\0 " }, team.responsible),
+    ).toMatchObject({
+      id,
+      chatId,
+      sequence: 1,
+      authorId: team.responsible.id,
+      text: "Ø12 裂缝\n🚧",
+      pdfUrl: null,
+      createdAt: expect.stringMatching(/^\d{4}-.+Z$/),
     });
   });
 
@@ -48,7 +73,9 @@ describe("sending", () => {
     sendBurst(await openTestSocket(server.url, team.inspector), 20);
 
     const messages = await waitForMessages(receiver, 20);
-    expect(messages.map(({ text }) => Number(text))).toEqual([...Array(20).keys()]);
+    expect(messages.map(({ text }) => Number(text))).toEqual([
+      ...Array(20).keys(),
+    ]);
   });
 
   it("stores a repeated message once, and acknowledges it again", async () => {
@@ -59,9 +86,15 @@ describe("sending", () => {
   });
 
   it("carries a PDF with its name, and needs no text then", async () => {
-    const pdfUrl = await uploadPdf(team.responsible, team.project.id, "Método.pdf");
+    const pdfUrl = await uploadPdf(
+      team.responsible,
+      team.project.id,
+      "Método.pdf",
+    );
 
-    expect(await sendMessage({ text: "", pdfUrl }, team.responsible)).toMatchObject({ pdfUrl, pdfName: "Método.pdf" });
+    expect(
+      await sendMessage({ text: "", pdfUrl }, team.responsible),
+    ).toMatchObject({ pdfUrl, pdfName: "Método.pdf" });
   });
 
   it.each([
@@ -76,13 +109,17 @@ describe("sending", () => {
     const otherProject = await createProject(team.manager);
     const pdfUrl = await uploadPdf(team.manager, otherProject.id, "Other.pdf");
 
-    await expect(sendMessage({ pdfUrl }, team.manager)).rejects.toThrow("invalid_reference");
+    await expect(sendMessage({ pdfUrl }, team.manager)).rejects.toThrow(
+      "invalid_reference",
+    );
   });
 
   it("rejects the id of another user's message", async () => {
     const { id } = await sendMessage();
 
-    await expect(sendMessage({ id }, team.manager)).rejects.toThrow("id_in_use");
+    await expect(sendMessage({ id }, team.manager)).rejects.toThrow(
+      "id_in_use",
+    );
   });
 
   it("rejects a frame without data, with a null id", async () => {
@@ -90,7 +127,9 @@ describe("sending", () => {
 
     socket.send("message:send", null);
 
-    expect(await waitUntil(() => socket.getEvents("message:rejected")[0])).toMatchObject({ id: null, error: { code: "invalid_request" } });
+    expect(
+      await waitUntil(() => socket.getEvents("message:rejected")[0]),
+    ).toMatchObject({ id: null, error: { code: "invalid_request" } });
   });
 });
 
@@ -100,7 +139,10 @@ describe("catching up", () => {
     await sendMessage();
     const noteMessage = await sendMessage({ chatId: note.id });
 
-    expect(await getPage(undefined, note.id)).toEqual({ messages: [noteMessage], hasMore: false });
+    expect(await getPage(undefined, note.id)).toEqual({
+      messages: [noteMessage],
+      hasMore: false,
+    });
   });
 
   it("continues a long history from `after`", async () => {
@@ -112,11 +154,18 @@ describe("catching up", () => {
     const lastPage = await getPage(firstPage.messages.at(-1).sequence);
 
     expect(firstPage.hasMore).toBe(true);
-    expect(lastPage).toMatchObject({ messages: [{ text: "200" }], hasMore: false });
+    expect(lastPage).toMatchObject({
+      messages: [{ text: "200" }],
+      hasMore: false,
+    });
   });
 
   it("skips no message while ten sockets write through two servers", async () => {
-    const sockets = await Promise.all(Array.from({ length: 10 }, (_, index) => openTestSocket((index % 2 ? server : secondServer).url, team.inspector)));
+    const sockets = await Promise.all(
+      Array.from({ length: 10 }, (_, index) =>
+        openTestSocket((index % 2 ? server : secondServer).url, team.inspector),
+      ),
+    );
     for (const socket of sockets) sendBurst(socket, 10);
 
     const messages = [];
@@ -130,21 +179,39 @@ describe("catching up", () => {
 
   it("returns all threads of a project in one request", async () => {
     const note = await createNote(team.inspector, team.project.id);
-    const messages = [await sendMessage({ chatId: note.id }), await sendMessage()];
+    const messages = [
+      await sendMessage({ chatId: note.id }),
+      await sendMessage(),
+    ];
 
-    const { data } = await team.responsible.http.get(`/projects/${team.project.id}/messages`);
+    const { data } = await team.responsible.http.get(
+      `/projects/${team.project.id}/messages`,
+    );
 
     expect(data.messages).toEqual(messages);
   });
 
-  it.each(["abc", "-1", "99999999999"])("returns 400 for after=%s", async (after) => {
-    await expect(getPage(after)).rejects.toThrow("status 400");
-  });
+  it.each(["abc", "-1", "99999999999"])(
+    "returns 400 for after=%s",
+    async (after) => {
+      await expect(getPage(after)).rejects.toThrow("status 400");
+    },
+  );
 });
 
 describe("read markers", () => {
-  const putMarker = (sequence) => requireSuccess(team.manager.http.put(`/projects/${team.project.id}/read-markers`, { readMarkers: [{ chatId, sequence }] }));
-  const getMarkers = async (user) => (await requireSuccess(user.http.get(`/projects/${team.project.id}/messages`))).readMarkers;
+  const putMarker = (sequence) =>
+    requireSuccess(
+      team.manager.http.put(`/projects/${team.project.id}/read-markers`, {
+        readMarkers: [{ chatId, sequence }],
+      }),
+    );
+  const getMarkers = async (user) =>
+    (
+      await requireSuccess(
+        user.http.get(`/projects/${team.project.id}/messages`),
+      )
+    ).readMarkers;
 
   it("never moves a marker back", async () => {
     await sendMessage();
@@ -210,7 +277,9 @@ describe("access", () => {
       http.get(`/chats/${note.id}/messages`),
       http.get(`/chats/${team.project.id}/messages`),
       http.get(`/projects/${team.project.id}/messages`),
-      http.put(`/projects/${team.project.id}/read-markers`, { readMarkers: [] }),
+      http.put(`/projects/${team.project.id}/read-markers`, {
+        readMarkers: [],
+      }),
     ]);
 
     expect(responses.map(({ status }) => status)).toEqual([403, 403, 403, 403]);
@@ -225,5 +294,8 @@ it("has the demo's echo member repeat a message", async () => {
 
   await sendMessage();
 
-  expect(await waitForMessages(socket, 2)).toMatchObject([{ text: "Props are in" }, { text: "Echo: Props are in", authorId: team.responsible.id }]);
+  expect(await waitForMessages(socket, 2)).toMatchObject([
+    { text: "Props are in" },
+    { text: "Echo: Props are in", authorId: team.responsible.id },
+  ]);
 });

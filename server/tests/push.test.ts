@@ -1,8 +1,15 @@
 import { runQuery } from "@chalkline/dev/database";
 import { sendChatMessage } from "@chalkline/dev/testing/chat";
-import { applyOperations, buildNoteCreate, createNote } from "@chalkline/dev/testing/notes";
+import {
+  applyOperations,
+  buildNoteCreate,
+  createNote,
+} from "@chalkline/dev/testing/notes";
 import { createTeam } from "@chalkline/dev/testing/projects";
-import { registerTestDevice, waitForPushJobs } from "@chalkline/dev/testing/push";
+import {
+  registerTestDevice,
+  waitForPushJobs,
+} from "@chalkline/dev/testing/push";
 import { startTestServer } from "@chalkline/dev/testing/server";
 
 let server, team;
@@ -25,13 +32,26 @@ const getPushes = async (device) => {
   return device.getPushes();
 };
 
-const createAssignedNote = () => createNote(team.inspector, team.project.id, { assigneeId: team.responsible.id });
+const createAssignedNote = () =>
+  createNote(team.inspector, team.project.id, {
+    assigneeId: team.responsible.id,
+  });
 
 const updateNote = (note, changes) =>
-  applyOperations(team.inspector, note.projectId, [{ type: "note.update", payload: { id: note.id, changes, updatedAt: new Date().toISOString() } }]);
+  applyOperations(team.inspector, note.projectId, [
+    {
+      type: "note.update",
+      payload: { id: note.id, changes, updatedAt: new Date().toISOString() },
+    },
+  ]);
 
 const changeStatus = (user, note, from, to) =>
-  applyOperations(user, note.projectId, [{ type: "note.changeStatus", payload: { noteId: note.id, from, to, at: new Date().toISOString() } }]);
+  applyOperations(user, note.projectId, [
+    {
+      type: "note.changeStatus",
+      payload: { noteId: note.id, from, to, at: new Date().toISOString() },
+    },
+  ]);
 
 const createResolvedNote = async () => {
   const note = await createAssignedNote();
@@ -40,7 +60,8 @@ const createResolvedNote = async () => {
   return note;
 };
 
-const sendMessage = (user, chatId) => sendChatMessage(server.url, user, { chatId, text: "Props are in" });
+const sendMessage = (user, chatId) =>
+  sendChatMessage(server.url, user, { chatId, text: "Props are in" });
 
 describe("assignments", () => {
   it("notifies the assignee of a new note, with the note as the tap's target", async () => {
@@ -49,7 +70,11 @@ describe("assignments", () => {
     const note = await createAssignedNote();
 
     expect(await getPushes(device)).toMatchObject([
-      { title: "Block A #1 Crack in beam", body: "Ivan Inspector assigned this note to you", data: { type: "note", projectId: team.project.id, noteId: note.id } },
+      {
+        title: "Block A #1 Crack in beam",
+        body: "Ivan Inspector assigned this note to you",
+        data: { type: "note", projectId: team.project.id, noteId: note.id },
+      },
     ]);
   });
 
@@ -65,16 +90,29 @@ describe("assignments", () => {
   it("sends one push for 40 assignments in one sync", async () => {
     const device = await registerDevice(team.responsible);
 
-    await applyOperations(team.inspector, team.project.id, Array.from({ length: 40 }, () => buildNoteCreate({ assigneeId: team.responsible.id })));
+    await applyOperations(
+      team.inspector,
+      team.project.id,
+      Array.from({ length: 40 }, () =>
+        buildNoteCreate({ assigneeId: team.responsible.id }),
+      ),
+    );
 
     expect(await getPushes(device)).toMatchObject([
-      { title: "Block A", body: "Ivan Inspector assigned 40 notes to you", data: { type: "notes" } },
+      {
+        title: "Block A",
+        body: "Ivan Inspector assigned 40 notes to you",
+        data: { type: "notes" },
+      },
     ]);
   });
 
   it("sends one push when a sync is repeated", async () => {
     const device = await registerDevice(team.responsible);
-    const operation = { id: crypto.randomUUID(), ...buildNoteCreate({ assigneeId: team.responsible.id }) };
+    const operation = {
+      id: crypto.randomUUID(),
+      ...buildNoteCreate({ assigneeId: team.responsible.id }),
+    };
 
     await applyOperations(team.inspector, team.project.id, [operation]);
     await applyOperations(team.inspector, team.project.id, [operation]);
@@ -94,7 +132,9 @@ describe("assignments", () => {
   it("sends nothing for a self-assignment", async () => {
     const device = await registerDevice(team.inspector);
 
-    await createNote(team.inspector, team.project.id, { assigneeId: team.inspector.id });
+    await createNote(team.inspector, team.project.id, {
+      assigneeId: team.inspector.id,
+    });
 
     expect(await getPushes(device)).toEqual([]);
   });
@@ -106,17 +146,24 @@ describe("status changes", () => {
 
     await createResolvedNote();
 
-    expect(await getPushes(device)).toMatchObject([{ body: "Rosa Responsible resolved your note" }]);
+    expect(await getPushes(device)).toMatchObject([
+      { body: "Rosa Responsible resolved your note" },
+    ]);
   });
 
-  it.each(["inspector", "responsible"])("notifies the note's %s when a manager reopens it", async (role) => {
-    const note = await createResolvedNote();
-    const device = await registerDevice(team[role]);
+  it.each(["inspector", "responsible"])(
+    "notifies the note's %s when a manager reopens it",
+    async (role) => {
+      const note = await createResolvedNote();
+      const device = await registerDevice(team[role]);
 
-    await changeStatus(team.manager, note, "resolved", "open");
+      await changeStatus(team.manager, note, "resolved", "open");
 
-    expect(await getPushes(device)).toMatchObject([{ body: "Marta Manager reopened this note" }]);
-  });
+      expect(await getPushes(device)).toMatchObject([
+        { body: "Marta Manager reopened this note" },
+      ]);
+    },
+  );
 
   it("sends nothing when a resolved note is closed", async () => {
     const note = await createResolvedNote();
@@ -129,14 +176,22 @@ describe("status changes", () => {
 });
 
 describe("messages", () => {
-  it.each(["inspector", "responsible"])("notifies the note's %s, with the chat as the tap's target", async (role) => {
-    const note = await createAssignedNote();
-    const device = await registerDevice(team[role]);
+  it.each(["inspector", "responsible"])(
+    "notifies the note's %s, with the chat as the tap's target",
+    async (role) => {
+      const note = await createAssignedNote();
+      const device = await registerDevice(team[role]);
 
-    await sendMessage(team.manager, note.id);
+      await sendMessage(team.manager, note.id);
 
-    expect(await getPushes(device)).toMatchObject([{ body: "Marta Manager: Props are in", data: { type: "noteChat", noteId: note.id } }]);
-  });
+      expect(await getPushes(device)).toMatchObject([
+        {
+          body: "Marta Manager: Props are in",
+          data: { type: "noteChat", noteId: note.id },
+        },
+      ]);
+    },
+  );
 
   it("notifies a writer of the reply, and not of their own message", async () => {
     const note = await createAssignedNote();
@@ -145,7 +200,9 @@ describe("messages", () => {
     await sendMessage(team.manager, note.id);
     await sendMessage(team.responsible, note.id);
 
-    expect(await getPushes(device)).toMatchObject([{ body: "Rosa Responsible: Props are in" }]);
+    expect(await getPushes(device)).toMatchObject([
+      { body: "Rosa Responsible: Props are in" },
+    ]);
   });
 
   it("sends nothing to a member who has no part in the note", async () => {
@@ -171,7 +228,10 @@ describe("messages", () => {
     await sendMessage(team.inspector, (await createAssignedNote()).id);
     expect(await getPushes(device)).toHaveLength(2);
 
-    const jobs = await runQuery(server.databaseUrl, "select data, output from pgboss.job");
+    const jobs = await runQuery(
+      server.databaseUrl,
+      "select data, output from pgboss.job",
+    );
 
     expect(JSON.stringify(jobs)).not.toMatch(/Ivan|Crack|Props|PushToken/);
   });
@@ -184,12 +244,16 @@ describe("devices", () => {
 
     await createAssignedNote();
 
-    expect(await getPushes(device)).toMatchObject([{ body: "Ivan Inspector te asignó esta nota" }]);
+    expect(await getPushes(device)).toMatchObject([
+      { body: "Ivan Inspector te asignó esta nota" },
+    ]);
   });
 
   it("stops pushing to the phone that signs out, and only to that one", async () => {
     const signedOutDevice = await registerDevice(team.responsible);
-    const otherDevice = await registerDevice(await server.signIn({ email: team.responsible.email }));
+    const otherDevice = await registerDevice(
+      await server.signIn({ email: team.responsible.email }),
+    );
     await team.responsible.http.post("/auth/logout");
 
     await createAssignedNote();
@@ -212,14 +276,22 @@ describe("devices", () => {
     ["keeps the token when pushToken is left out", undefined, 1],
   ])("%s", async (_name, pushToken, expectedCount) => {
     const device = await registerDevice(team.responsible);
-    await team.responsible.http.put("/me/device", { pushToken, timeZone: "UTC" });
+    await team.responsible.http.put("/me/device", {
+      pushToken,
+      timeZone: "UTC",
+    });
 
     await createAssignedNote();
 
     expect(await getPushes(device)).toHaveLength(expectedCount);
   });
 
-  it.each([{ pushToken: "abc", timeZone: "UTC" }, { pushToken: null, timeZone: "Mars/Olympus" }])("returns 400 for %j", async (body) => {
-    expect((await team.responsible.http.put("/me/device", body)).status).toBe(400);
+  it.each([
+    { pushToken: "abc", timeZone: "UTC" },
+    { pushToken: null, timeZone: "Mars/Olympus" },
+  ])("returns 400 for %j", async (body) => {
+    expect((await team.responsible.http.put("/me/device", body)).status).toBe(
+      400,
+    );
   });
 });

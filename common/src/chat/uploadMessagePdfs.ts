@@ -1,8 +1,8 @@
-import { getMediaId, uploadResponseSchema } from "../schemas/media";
 import { RefusalError, toErrorBody } from "../client/errors";
 import type { MessageEntry } from "../client/outbox/entries";
 import type { SenderContext } from "../client/outbox/senderContext";
 import type { PhotoStorage } from "../client/outbox/uploadPhotos";
+import { getMediaId, uploadResponseSchema } from "../schemas/media";
 
 /** Uploads the PDFs of queued messages. A message is sent once it has no `pdfPath`. */
 export const uploadMessagePdfs = async (

@@ -1,6 +1,6 @@
 import type { AppSession } from "@app/app/session";
-import { createSessionTask } from "@app/services/sessionTask";
 import type { NotificationPermission } from "@app/device/notifications";
+import { createSessionTask } from "@app/services/sessionTask";
 import { emptyResponseSchema } from "@chalkline/common/client/api";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
