@@ -11,7 +11,7 @@ export const projects = {
   settingsSaved: "Project settings saved",
   name: "Project name",
   code: "Code",
-  codeHint: "Optional. Printed on reports, such as BA-01.",
+  codeHint: "Optional, such as BA-01. Printed on reports.",
   startDate: "Start date",
   startsOn: "Start date: {{date}}",
   timeZone: "Time zone",

@@ -22,7 +22,7 @@ export const deletion: typeof english.deletion = {
     "{{name}} no tiene otros miembros activos, así que se borrará con su proyecto, incluidas todas las notas, fotos e informes.",
   companyDeleted_other:
     "{{name}} no tiene otros miembros activos, así que se borrará con sus {{count}} proyectos, incluidas todas las notas, fotos e informes.",
-  companyTransferred: "{{successor}} pasará a ser propietario de {{name}}.",
+  companyTransferred: "La propiedad de {{name}} pasará a {{successor}}.",
   question: "¿Borrar tus datos?",
   irreversible: "Tu cuenta se borra de inmediato, y no se puede deshacer.",
   confirm: "Borrar mis datos",

@@ -13,7 +13,7 @@ export const projects: typeof english.projects = {
   settingsSaved: "Ajustes del proyecto guardados",
   name: "Nombre del proyecto",
   code: "Código",
-  codeHint: "Opcional. Aparece en los informes, como BA-01.",
+  codeHint: "Opcional, como BA-01. Aparece en los informes.",
   startDate: "Fecha de inicio",
   startsOn: "Fecha de inicio: {{date}}",
   timeZone: "Zona horaria",
