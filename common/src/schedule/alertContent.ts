@@ -14,9 +14,9 @@ import { compareByStart } from "./timeline";
 const MAX_LISTED_ACTIVITIES = 5;
 const MAX_LISTED_ITEMS = 4;
 // At 4 bytes each, the body still fits the 8,000 bytes of a PostgreSQL event.
-const MAX_BODY_CODE_POINTS = 1_000;
+const MAX_BODY_CODE_POINTS = 1_500;
 
-export interface AlertContent {
+interface AlertContent {
   /** One per project and day, on the phone and the server alike, so that the tray shows one. */
   id: string;
   title: string;

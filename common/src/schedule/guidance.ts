@@ -5,7 +5,7 @@ import type { LibraryItem } from "../schemas/records/library";
 import type { Activity } from "../schemas/records/schedule";
 import { groupBy } from "./groupBy";
 
-export interface Guidance {
+interface Guidance {
   item: LibraryItem;
   /** True when only a manager's link, and no tag, relates the item to the activity. */
   isManual: boolean;

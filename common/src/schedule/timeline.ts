@@ -121,7 +121,7 @@ export const findTodayIndex = (rows: TimelineRow[], today: string): number => {
   return index;
 };
 
-export type Timing = "past" | "current" | "future";
+type Timing = "past" | "current" | "future";
 
 export const getTiming = (
   { start, finish }: DateRange,
