@@ -36,7 +36,10 @@ export interface IndexEntry {
 export interface LibraryIndex {
   /** By entry id; `null` for an item that was since edited or deleted. */
   entries: (IndexEntry | null)[];
+  /** For lookups by edit distance. */
   vocabulary: SearchableMap<IndexedWord>;
+  /** For lookups by prefix: walking `vocabulary` is too slow for a short one. */
+  wordsByInitial: Map<string, IndexedWord[]>;
   /** What is being indexed: first all titles, codes and tags, then the bodies. */
   phase: "headings" | "bodies" | "complete";
 }
@@ -51,6 +54,7 @@ export interface LibraryIndexer {
 export const createLibraryIndexer = (): LibraryIndexer => {
   const entries: LibraryIndex["entries"] = [];
   const vocabulary = new SearchableMap<IndexedWord>();
+  const wordsByInitial: LibraryIndex["wordsByInitial"] = new Map();
   // The same values as `vocabulary`, whose exact lookup is several times slower.
   const indexedWords = new Map<string, IndexedWord>();
   const pendingPassages: { entryId: number; section: number; text: string }[] =
@@ -60,19 +64,24 @@ export const createLibraryIndexer = (): LibraryIndexer => {
   const store = createStore<LibraryIndex>(() => ({
     entries,
     vocabulary,
+    wordsByInitial,
     phase: "complete",
   }));
+
+  const addWord = (word: string): IndexedWord => {
+    const indexedWord = { word, postings: [] };
+    const siblings = wordsByInitial.get(word.charAt(0)) ?? [];
+    siblings.push(indexedWord);
+    wordsByInitial.set(word.charAt(0), siblings);
+    indexedWords.set(word, indexedWord);
+    vocabulary.set(word, indexedWord);
+    return indexedWord;
+  };
 
   const addSection = (entryId: number, section: number, text: string): void => {
     const posting = entryId * MAX_SECTIONS + section;
     for (const word of splitWords(text)) {
-      let indexedWord = indexedWords.get(word);
-      if (!indexedWord) {
-        indexedWord = { word, postings: [] };
-        indexedWords.set(word, indexedWord);
-        vocabulary.set(word, indexedWord);
-      }
-      const { postings } = indexedWord;
+      const { postings } = indexedWords.get(word) ?? addWord(word);
       if (postings.at(-1) !== posting) postings.push(posting);
     }
   };
@@ -136,6 +145,7 @@ export const createLibraryIndexer = (): LibraryIndexer => {
     entries.length = 0;
     pendingPassages.length = 0;
     vocabulary.clear();
+    wordsByInitial.clear();
     indexedWords.clear();
   };
 

@@ -55,9 +55,12 @@ const startsWithTypo = (word: string, term: string): boolean => {
 };
 
 const listPrefixed = (
-  { vocabulary }: LibraryIndex,
+  { wordsByInitial }: LibraryIndex,
   prefix: string,
-): IndexedWord[] => [...vocabulary.atPrefix(prefix).values()];
+): IndexedWord[] =>
+  wordsByInitial
+    .get(prefix.charAt(0))
+    ?.filter(({ word }) => word.startsWith(prefix)) ?? [];
 
 const listOneEditAway = (
   { vocabulary }: LibraryIndex,
