@@ -38,6 +38,8 @@ export interface NodeDevice extends DeviceServices {
   writeCacheFile: DeviceDirectories["writeCacheFile"];
   /** Switches the link, and tells the app as the system would. */
   setOnline: (isOnline: boolean) => void;
+  /** Drops the app's listeners, as the end of its process would. */
+  removeListeners: () => void;
   /** Moves the documents directory and clears the cache, as an app upgrade may. */
   simulateUpgrade: () => Promise<void>;
   dispose: () => Promise<void>;
@@ -124,6 +126,9 @@ export const createNodeDevice = async (
     setOnline: (isOnline) => {
       link.setOnline(isOnline);
       for (const listener of connectionListeners) listener();
+    },
+    removeListeners: () => {
+      connectionListeners.clear();
     },
     simulateUpgrade: async () => {
       await rename(documentsDirectory, `${documentsDirectory}-upgraded`);

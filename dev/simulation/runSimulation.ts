@@ -1,6 +1,6 @@
 import type { Role } from "@chalkline/common/schemas/records/projects";
 import { runQuery } from "../database";
-import { createJpeg } from "../testing/notes";
+import { createJpeg, createNote } from "../testing/notes";
 import { startTestPhone, type TestPhone } from "../testing/phone";
 import { createTeam } from "../testing/projects";
 import type { TestServer } from "../testing/server";
@@ -15,6 +15,17 @@ const createWorld = async (server: TestServer): Promise<World> => {
   // A long series of runs would reach the limit of sign-ins per IP address.
   await runQuery(server.databaseUrl, "delete from rate_limit_attempts");
   const team = await createTeam(server);
+  // Notes that every phone has from the start make conflicts likely.
+  const sharedNotes = [
+    await createNote(team.inspector, team.project.id, {
+      title: "First",
+      assigneeId: team.responsible.id,
+    }),
+    await createNote(team.inspector, team.project.id, {
+      title: "Second",
+      assigneeId: team.inspector.id,
+    }),
+  ];
   const startPhone = async (role: Role): Promise<TestPhone> => {
     const phone = await startTestPhone(server.url);
     await phone.signIn(team[role], team.project.id);
@@ -31,10 +42,19 @@ const createWorld = async (server: TestServer): Promise<World> => {
     },
     removedRoles: new Set(),
     image: await createJpeg(40, 30),
-    savedTexts: [],
+    savedTexts: sharedNotes.map(({ title }) => title),
     savedPhotoIds: [],
     deletedPhotoIds: new Set(),
   };
+};
+
+const runStep = (world: World, step: Step): Promise<void> => {
+  if ("environment" in step) return runEnvironmentStep(world, step.environment);
+  if (step.isReplyLost)
+    world.phones[step.user.role].device.link.setFaults([
+      { mode: "dropResponse", route: "POST /sync", count: 1 },
+    ]);
+  return runUserStep(world, step.user);
 };
 
 /** Ends every fault, lets each phone send, and then lets each pull what the others sent. */
@@ -59,9 +79,7 @@ export const runSimulation = async (
   const world = await createWorld(server);
   try {
     for (const step of steps) {
-      await ("user" in step
-        ? runUserStep(world, step.user)
-        : runEnvironmentStep(world, step.environment));
+      await runStep(world, step);
     }
     await drainPhones(world);
     await checkInvariants(world);

@@ -130,12 +130,16 @@ const environmentStepArbitrary = fc.oneof(
 );
 export type EnvironmentStep = ValueOf<typeof environmentStepArbitrary>;
 
-export type Step = { user: UserStep } | { environment: EnvironmentStep };
+export type Step =
+  { user: UserStep; isReplyLost: boolean } | { environment: EnvironmentStep };
 
 /** A step's `role` names a phone by the role with which its user started. */
 export const stepsArbitrary: fc.Arbitrary<Step[]> = fc.array(
   fc.oneof(
-    fc.record({ user: userStepArbitrary }),
+    fc.record({
+      user: userStepArbitrary,
+      isReplyLost: fc.constantFrom(false, false, false, true),
+    }),
     fc.record({ environment: environmentStepArbitrary }),
   ),
   { minLength: 20, maxLength: 80, size: "max" },

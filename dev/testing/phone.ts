@@ -33,6 +33,7 @@ export const startTestPhone = async (serverUrl: string): Promise<TestPhone> => {
   const stopApp = async (): Promise<void> => {
     const { session } = runtime.store.getState();
     await session?.client.stop();
+    device.removeListeners();
     // Unlike a new process, the next runtime shares the SQLite connection, so reads must end first.
     await waitForEventLoop();
     await session?.database.runTransaction(() => Promise.resolve());

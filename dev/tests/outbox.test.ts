@@ -223,6 +223,22 @@ describe("photo uploads", () => {
     expect(startedIds.sort()).toEqual(photos.map(({ id }) => id).sort());
   });
 
+  it("run one at a time after a timeout", async () => {
+    const spy = jest
+      .spyOn(phone.session.api, "upload")
+      .mockRejectedValue(new TransientError("timeout", ""));
+    await saveNewNote(phone, {}, [image, image]);
+    await phone.client.syncNow();
+    spy.mockRestore();
+    const activeCounts: number[] = [];
+    phone.client.outbox.store.subscribe(({ uploadProgress }) =>
+      activeCounts.push(uploadProgress.size),
+    );
+    await waitForEmptyOutbox();
+
+    expect(Math.max(...activeCounts)).toBe(1);
+  });
+
   it("fail alone when the server refuses the bytes", async () => {
     await saveNewNote(phone, {}, [Buffer.from("not a JPEG"), image]);
     await phone.client.syncNow();

@@ -149,7 +149,10 @@ describe("losing access", () => {
     await team.inspector.http.post("/auth/logout");
     phone.device.setOnline(true);
     await phone.client.syncNow();
-    await waitUntil(() => !phone.runtime.user.store.getState());
+    // Cached media is the last thing that the end of a session deletes.
+    await waitUntil(async () =>
+      (await readStorage()).photoPaths.includes(null),
+    );
 
     expect(await readStorage()).toEqual(CLEARED_STORAGE);
   });

@@ -1,6 +1,6 @@
-import * as fc from "fast-check";
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import { getSortedNotes } from "@chalkline/common/search/sortNotes";
+import * as fc from "fast-check";
 
 it("keeps notes newest first through any series of changes", () => {
   const changeArbitrary = fc.record({

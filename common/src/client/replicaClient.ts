@@ -18,8 +18,6 @@ import {
   type Socket,
 } from "./socket";
 
-export type { ReplicaState };
-
 export interface ReplicaClientOptions {
   api: JsonApi;
   userId: string;

@@ -39,9 +39,12 @@ export interface RecordIndex extends RecordReader {
   remove: (collection: Collection, id: string) => void;
 }
 
+type NoteLists = Map<string, readonly SyncedRecord[]>;
+
 interface Table {
   byId: Map<string, SyncedRecord>;
-  byNoteId: Map<string, readonly SyncedRecord[]>;
+  /** Built on first use, which keeps it out of the time to open a project. */
+  byNoteId: NoteLists | null;
   cachedList: readonly SyncedRecord[] | null;
 }
 
@@ -49,20 +52,29 @@ const NO_RECORDS: readonly SyncedRecord[] = [];
 
 /** Replaces, appends or (when `isListed` is false) removes `record` in its note's list. */
 const updateNoteList = (
-  table: Table,
+  byNoteId: NoteLists,
   record: SyncedRecord,
   isListed: boolean,
 ): void => {
   if (!("noteId" in record)) return;
-  const siblings = table.byNoteId.get(record.noteId) ?? NO_RECORDS;
+  const siblings = byNoteId.get(record.noteId) ?? NO_RECORDS;
   const index = siblings.findIndex(({ id }) => id === record.id);
   const replacement = isListed ? [record] : [];
-  table.byNoteId.set(
+  byNoteId.set(
     record.noteId,
     index === -1
       ? siblings.concat(replacement)
       : siblings.slice(0, index).concat(replacement, siblings.slice(index + 1)),
   );
+};
+
+const getNoteLists = (table: Table): NoteLists => {
+  if (!table.byNoteId) {
+    table.byNoteId = new Map();
+    for (const record of table.byId.values())
+      updateNoteList(table.byNoteId, record, record.deletedAt === null);
+  }
+  return table.byNoteId;
 };
 
 export const createRecordIndex = (
@@ -73,7 +85,7 @@ export const createRecordIndex = (
   const getTable = (collection: Collection): Table =>
     (tables[collection] ??= {
       byId: new Map(),
-      byNoteId: new Map(),
+      byNoteId: null,
       cachedList: null,
     });
 
@@ -81,7 +93,8 @@ export const createRecordIndex = (
     const table = getTable(collection);
     table.byId.set(record.id, record);
     table.cachedList = null;
-    updateNoteList(table, record, record.deletedAt === null);
+    if (table.byNoteId)
+      updateNoteList(table.byNoteId, record, record.deletedAt === null);
   };
 
   const putAll = (records: Records): void => {
@@ -100,7 +113,7 @@ export const createRecordIndex = (
       if (!record) return;
       table.byId.delete(id);
       table.cachedList = null;
-      updateNoteList(table, record, false);
+      if (table.byNoteId) updateNoteList(table.byNoteId, record, false);
     },
     get: <Name extends Collection>(collection: Name, id: string) =>
       getTable(collection).byId.get(id) as RecordOf<Name> | undefined,
@@ -119,7 +132,7 @@ export const createRecordIndex = (
       collection: Name,
       noteId: string,
     ) =>
-      (getTable(collection).byNoteId.get(noteId) ??
+      (getNoteLists(getTable(collection)).get(noteId) ??
         NO_RECORDS) as readonly RecordOf<Name>[],
   };
 };

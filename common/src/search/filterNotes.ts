@@ -11,8 +11,6 @@ import type { Note } from "../schemas/records/notes";
 import { normalizeText } from "./normalizeText";
 import { getSortedNotes } from "./sortNotes";
 
-export { getSortedNotes };
-
 export interface FilterContext {
   records: RecordReader;
   actor: Actor;
