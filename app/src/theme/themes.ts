@@ -67,7 +67,13 @@ const createTheme = (colors: Colors, base: MD3Theme): AppTheme => ({
   },
   navigation: {
     dark: base.dark,
-    fonts: DefaultTheme.fonts,
+    fonts: {
+      ...DefaultTheme.fonts,
+      medium: {
+        fontFamily: base.fonts.labelMedium.fontFamily,
+        fontWeight: "500",
+      },
+    },
     colors: {
       primary: colors.accent,
       background: colors.background,
