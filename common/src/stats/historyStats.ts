@@ -4,7 +4,7 @@ import { getStatusHistory, isOpen } from "../rules/noteState";
 import { STATUSES, type Note, type Status } from "../schemas/records/notes";
 import type { Period } from "./periods";
 
-export interface PeriodStats extends Period {
+interface PeriodStats extends Period {
   /** The notes created in the period. */
   raised: Note[];
   /** The number of notes in each status at the period's end. */
