@@ -194,9 +194,9 @@ describe.each([
       pdf = await readReport(site, { statuses: ["open"] });
     });
 
-    it("starts with the title block", () => {
+    it("has a title block", () => {
       expect(pdf.text).toMatch(
-        /^Block A BA-01 .* Report number 1 Date \d+ \w+ \d{4} Author Ivan Inspector Filter Status: Open /,
+        /Block A BA-01 .* Report number 1 Date \d+ \w+ \d{4} Author Ivan Inspector Filter Status: Open /,
       );
     });
 

@@ -114,8 +114,6 @@ const renderBlock = (block: Block, images: InlineImages): string => {
       return renderTable(block);
     case "photos":
       return renderPhotos(block, images);
-    case "pageBreak":
-      return '<div style="break-after: page"></div>';
   }
 };
 
