@@ -94,8 +94,6 @@ export const renderBlocks = (
         return renderPhotoRows(block, width, imagePaths).map((row, index) =>
           keepTogether(index === 0 ? [...headings, row] : [row]),
         );
-      case "pageBreak":
-        return [...headings, { text: "", pageBreak: "after" }];
       default:
         return [
           ...reserveHeight(headings, MIN_HEIGHT_AFTER_HEADING[block.type]),

@@ -3,7 +3,7 @@ import type {
   DocumentPhoto,
 } from "@chalkline/common/documents/blocks";
 import { getMarkupStrokes } from "@chalkline/common/photos/markup";
-import { getPrintedSize } from "@chalkline/common/documents/layout";
+import { getPrintedSize, groupRows } from "@chalkline/common/documents/layout";
 import type { Size } from "@chalkline/common/photos/size";
 import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
 import type { Column, Content } from "pdfmake/interfaces";
@@ -88,14 +88,9 @@ export const renderPhotoRows = (
   imagePaths: ImagePaths,
 ): Content[] => {
   const columnWidth = (width - COLUMN_GAP * (columnCount - 1)) / columnCount;
-  return Array.from(
-    { length: Math.ceil(photos.length / columnCount) },
-    (_, rowIndex) => ({
-      columns: photos
-        .slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
-        .map((photo) => renderPhoto(photo, columnWidth, imagePaths)),
-      columnGap: COLUMN_GAP,
-      marginBottom: BLOCK_GAP,
-    }),
-  );
+  return groupRows(photos, columnCount).map((row) => ({
+    columns: row.map((photo) => renderPhoto(photo, columnWidth, imagePaths)),
+    columnGap: COLUMN_GAP,
+    marginBottom: BLOCK_GAP,
+  }));
 };

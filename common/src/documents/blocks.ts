@@ -27,8 +27,6 @@ export interface DocumentPhoto extends Size {
 export interface Fact {
   label: string;
   value: TextSpan[];
-  /** Takes a whole row instead of one of FACT_COLUMN_COUNT columns. */
-  isWide?: boolean;
 }
 
 export const FACT_COLUMN_COUNT = 3;
@@ -50,8 +48,7 @@ export type Block =
       title: string;
       columnCount: number;
       photos: DocumentPhoto[];
-    }
-  | { type: "pageBreak" };
+    };
 
 export type BlockOf<Type extends Block["type"]> = Extract<
   Block,

@@ -13,19 +13,11 @@ export const getPrintedSize = (photo: Size, columnWidth: number): Size =>
     height: Math.min(columnWidth * MAX_PHOTO_HEIGHT_RATIO, MAX_PHOTO_HEIGHT),
   });
 
+export const groupRows = <Item>(items: Item[], columnCount: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+
 /** Groups facts into rows. A row's last fact takes the remaining width. */
-export const groupFactRows = (facts: Fact[]): Fact[][] => {
-  const rows: Fact[][] = [];
-  for (const fact of facts) {
-    const row = rows.at(-1);
-    if (
-      row &&
-      row.length < FACT_COLUMN_COUNT &&
-      !fact.isWide &&
-      !row[0]?.isWide
-    )
-      row.push(fact);
-    else rows.push([fact]);
-  }
-  return rows;
-};
+export const groupFactRows = (facts: Fact[]): Fact[][] =>
+  groupRows(facts, FACT_COLUMN_COUNT);

@@ -13,8 +13,6 @@ const listBlockSpans = (block: Block): TextSpan[] => {
       return block.rows.flat(2);
     case "photos":
       return block.photos.flatMap(({ caption }) => caption);
-    case "pageBreak":
-      return [];
   }
 };
 
