@@ -7,6 +7,7 @@ import {
   groupNotesByStage,
   type StageGroup,
 } from "../rules/reports";
+import type { Note } from "../schemas/records/notes";
 import type { NoteOverride, Report, ReportContent } from "../schemas/reports";
 import { computeStats } from "../stats/computeStats";
 import type { Block, BlockDocument } from "./blocks";
