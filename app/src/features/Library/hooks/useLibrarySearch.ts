@@ -5,7 +5,7 @@ import {
   searchLibrary,
   type LibrarySearchResult,
 } from "@chalkline/common/search/searchLibrary";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { useStore } from "zustand";
 
 /** `isLoading` is true while more items may still appear for the same query. */
@@ -16,10 +16,6 @@ export const useLibrarySearch = (
   const isPulling = useReplica(
     ({ loadState, isOnline }) => loadState !== "ready" && isOnline,
   );
-  const deferredQuery = useDeferredValue(query);
-  const search = useMemo(
-    () => searchLibrary(index, deferredQuery),
-    [index, deferredQuery],
-  );
+  const search = useMemo(() => searchLibrary(index, query), [index, query]);
   return { search, isLoading: isPulling || index.phase !== "complete" };
 };
