@@ -43,25 +43,31 @@ const QueueState = ({ entry }: QueuedForwardProps): ReactNode => {
   );
 
   if (entry.failure) return <FailureNotice entry={entry} />;
-  if (!isOnline)
-    return (
-      <IconLabel icon="cloud-off-outline" label={t("forward.list.offline")} />
-    );
-  if (awaitedPhotoCount === 0 || entry.request.skipsPendingPhotos)
-    return (
-      <IconLabel icon="clock-outline" label={t("forward.list.states.queued")} />
-    );
+  // Offered offline too, since a failing upload alone makes the app count as offline.
+  const offersSkip = awaitedPhotoCount > 0 && !entry.request.skipsPendingPhotos;
   return (
-    <Notice
-      tone="info"
-      message={t("forward.list.waitingForPhotos", { count: awaitedPhotoCount })}
-    >
-      <Button
-        mode="text"
-        label={t("forward.list.skipPhotos")}
-        onPress={skipPhotos.run}
+    <>
+      <IconLabel
+        icon={isOnline ? "clock-outline" : "cloud-off-outline"}
+        label={t(
+          isOnline ? "forward.list.states.queued" : "forward.list.offline",
+        )}
       />
-    </Notice>
+      {offersSkip && (
+        <Notice
+          tone="info"
+          message={t("forward.list.waitingForPhotos", {
+            count: awaitedPhotoCount,
+          })}
+        >
+          <Button
+            mode="text"
+            label={t("forward.list.skipPhotos")}
+            onPress={skipPhotos.run}
+          />
+        </Notice>
+      )}
+    </>
   );
 };
 
