@@ -78,11 +78,11 @@ export const deletePdf = async (
   if (row) await mediaStore.delete(row.storageKey);
 };
 
-/** Returns the storage key of the replaced file, or `null` when no PDF names the user. */
+/** Returns `false` when no PDF names the user. */
 const anonymizeNextPdf = (
   services: PdfServices,
   userId: string,
-): Promise<string | null> =>
+): Promise<boolean> =>
   services.database.transaction(async (transaction) => {
     // The lock keeps two users' deletions from restoring each other's names.
     const [row] = await transaction
@@ -96,7 +96,7 @@ const anonymizeNextPdf = (
       .where(arrayContains(pdfDocuments.userIds, [userId]))
       .limit(1)
       .for("no key update");
-    if (!row) return null;
+    if (!row) return false;
 
     const { mediaId, document } = row;
     replaceUserName(
@@ -112,7 +112,9 @@ const anonymizeNextPdf = (
       .update(pdfDocuments)
       .set({ document, userIds: listNamedUserIds(document) })
       .where(eq(pdfDocuments.mediaId, mediaId));
-    return row.storageKey;
+    // Before the commit: after a failure, the row still tells the retry which file remains.
+    await services.mediaStore.delete(row.storageKey);
+    return true;
   });
 
 /** Renders each stored PDF that names the user again, with "Former member", under its URL. */
@@ -120,9 +122,6 @@ export const removeUserFromPdfs = async (
   services: PdfServices,
   userId: string,
 ): Promise<void> => {
-  for (;;) {
-    const replacedKey = await anonymizeNextPdf(services, userId);
-    if (!replacedKey) return;
-    await services.mediaStore.delete(replacedKey);
-  }
+  let hasMore = true;
+  while (hasMore) hasMore = await anonymizeNextPdf(services, userId);
 };
