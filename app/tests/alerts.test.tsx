@@ -131,6 +131,13 @@ describe("rescheduleAlerts", () => {
     await phone.client.refresh();
     await rescheduleAlerts(phone.session, team.inspector.session.user);
   };
+  /** Sets the clock, and drops the notifications that the system has shown by then. */
+  const triggerNotificationsUntil = (time) => {
+    setPhoneClock(time);
+    notifications.scheduled = notifications.scheduled.filter(
+      ({ at }) => at > new Date(time),
+    );
+  };
 
   it("follows the phone to another time zone, offline", async () => {
     phone.device.setOnline(false);
@@ -153,11 +160,23 @@ describe("rescheduleAlerts", () => {
 
   it("does not repeat an alert that the system showed at 08:00", async () => {
     await syncAndReschedule();
-    setPhoneClock("2040-03-13T10:00:00Z");
+    triggerNotificationsUntil("2040-03-13T10:00:00Z");
 
     await syncAndReschedule();
 
     expect([...notifications.shown, ...notifications.scheduled]).toEqual([]);
+  });
+
+  it("shows an alert once when the system has delayed it past 08:00", async () => {
+    await syncAndReschedule();
+    setPhoneClock("2040-03-13T07:05:00Z");
+
+    await syncAndReschedule();
+    await syncAndReschedule();
+
+    expect(notifications.shown).toMatchObject([
+      { body: "Pour slab (15 Mar 2040): QS-4 Curing" },
+    ]);
   });
 
   it("does not repeat an alert that the server pushed while the app was closed", async () => {
@@ -212,7 +231,7 @@ describe("rescheduleAlerts", () => {
     });
 
     it("tops them up from the background task", async () => {
-      setPhoneClock("2040-03-22T12:00:00Z");
+      triggerNotificationsUntil("2040-03-22T12:00:00Z");
 
       await phone.runtime.syncInBackground();
 

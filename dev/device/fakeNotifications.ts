@@ -46,6 +46,7 @@ export const createFakeNotifications = (
       fake.shown.push(notification);
       return Promise.resolve();
     },
+    listScheduledIds: () => Promise.resolve(fake.scheduled.map(({ id }) => id)),
     setScheduled: (notifications) => {
       fake.scheduled = notifications;
       return Promise.resolve();

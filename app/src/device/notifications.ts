@@ -23,6 +23,8 @@ export interface Notifications {
   /** Returns `null` where push is unavailable, as in Expo Go. */
   getPushToken: () => Promise<string | null>;
   showNow: (notification: LocalNotification) => Promise<void>;
+  /** Returns those that the system has yet to show, including overdue ones. */
+  listScheduledIds: () => Promise<string[]>;
   /** Replaces all scheduled notifications. Calls take effect in order. */
   setScheduled: (notifications: ScheduledNotification[]) => Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */

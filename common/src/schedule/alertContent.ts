@@ -17,7 +17,6 @@ const MAX_LISTED_ITEMS = 4;
 const MAX_BODY_CODE_POINTS = 1_500;
 
 interface AlertContent {
-  /** One per project and day, on the phone and the server alike, so that the tray shows one. */
   id: string;
   title: string;
   body: string;
@@ -29,11 +28,20 @@ type FormatAlert = (
   language: Language,
 ) => AlertContent;
 
-const truncateBody = (body: string): string => {
-  const codePoints = Array.from(body);
-  return codePoints.length > MAX_BODY_CODE_POINTS
-    ? `${codePoints.slice(0, MAX_BODY_CODE_POINTS).join("")}…`
-    : body;
+/** One per project and day, on the phone and the server alike, so that the tray shows one. */
+export const getAlertId = (projectId: string, date: string): string =>
+  `alert:${projectId}:${date}`;
+
+/** Over MAX_BODY_CODE_POINTS, each line gets an equal share, so that no activity is dropped. */
+const truncateLines = (lines: string[]): string[] => {
+  if (Array.from(lines.join("")).length <= MAX_BODY_CODE_POINTS) return lines;
+  const maxLength = Math.floor(MAX_BODY_CODE_POINTS / lines.length);
+  return lines.map((line) => {
+    const codePoints = Array.from(line);
+    return codePoints.length > maxLength
+      ? `${codePoints.slice(0, maxLength).join("")}…`
+      : line;
+  });
 };
 
 /** @param records - The project's stages, library items and guidance links. */
@@ -59,13 +67,13 @@ export const createAlertFormatter = (
 
     const lines = activities.slice(0, MAX_LISTED_ACTIVITIES).map(formatLine);
     return {
-      id: `alert:${project.id}:${alert.date}`,
+      id: getAlertId(project.id, alert.date),
       title: t("schedule.alerts.title", {
         project: project.name,
         count: activities.length,
       }),
-      body: truncateBody(
-        appendOmittedCount(lines, activities.length, t).join("\n"),
+      body: appendOmittedCount(truncateLines(lines), activities.length, t).join(
+        "\n",
       ),
       data: {
         type: "alert",

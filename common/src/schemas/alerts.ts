@@ -9,7 +9,7 @@ export const alertDataSchema = z.object({
 export type AlertData = z.infer<typeof alertDataSchema>;
 
 /** A user was alerted to an activity's `start` at `sentAt`. */
-const alertDeliverySchema = z.object({
+export const alertDeliverySchema = z.object({
   activityId: z.string(),
   start: z.string(),
   sentAt: z.coerce.date(),

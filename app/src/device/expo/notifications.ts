@@ -80,6 +80,10 @@ export const createExpoNotifications = (): Notifications => {
         await createChannel();
         await scheduleNotification(notification, { channelId: CHANNEL_ID });
       }),
+    listScheduledIds: async () =>
+      (await ExpoNotifications.getAllScheduledNotificationsAsync()).map(
+        ({ identifier }) => identifier,
+      ),
     setScheduled: (notifications) =>
       scheduleLock.runExclusive(async () => {
         await createChannel();

@@ -1,21 +1,25 @@
 import type { AppSession } from "@app/app/session";
-import { localAlerts } from "@app/storage/schema/alerts";
+import type { ScheduledNotification } from "@app/device/notifications";
 import { createRecordIndex } from "@chalkline/common/records/recordIndex";
-import { createAlertFormatter } from "@chalkline/common/schedule/alertContent";
+import {
+  createAlertFormatter,
+  getAlertId,
+} from "@chalkline/common/schedule/alertContent";
 import {
   listDeliveries,
   planAlerts,
   type Alert,
 } from "@chalkline/common/schedule/planAlerts";
 import type { Language, User } from "@chalkline/common/schemas/account";
-import {
-  alertDeliveryListSchema,
-  type AlertDelivery,
-} from "@chalkline/common/schemas/alerts";
+import type { AlertDelivery } from "@chalkline/common/schemas/alerts";
 import type { ProjectSummary } from "@chalkline/common/schemas/projects";
-import type { ScheduledNotification } from "@app/device/notifications";
 import { Mutex } from "async-mutex";
-import { eq } from "drizzle-orm";
+import {
+  fetchPushedDeliveries,
+  readShownDeliveries,
+  storeLocalDeliveries,
+  type LocalDelivery,
+} from "./alertDeliveries";
 
 // iOS keeps at most 64 pending notifications, so schedule the earliest MAX_LOCAL_ALERTS.
 const MAX_LOCAL_ALERTS = 60;
@@ -27,63 +31,10 @@ type AlertPreferences = Pick<User, "alertLeadDays" | "language">;
 
 interface ProjectPlan {
   project: ProjectSummary;
-  /** Those whose time has passed. */
+  /** Those that were shown or pushed. */
   deliveries: AlertDelivery[];
   alerts: Alert[];
 }
-
-/** A scheduled alert whose time has passed was shown by the system. */
-const readLocalDeliveries = async (
-  { database }: AppSession,
-  projectId: string,
-  now: Date,
-): Promise<AlertDelivery[]> => {
-  const [row] = await database.runTransaction((transaction) =>
-    transaction
-      .select()
-      .from(localAlerts)
-      .where(eq(localAlerts.projectId, projectId)),
-  );
-  return row
-    ? alertDeliveryListSchema
-        .parse(row)
-        .deliveries.filter(({ sentAt }) => sentAt <= now)
-    : [];
-};
-
-const storeLocalDeliveries = async (
-  { database }: AppSession,
-  projectId: string,
-  deliveries: AlertDelivery[],
-): Promise<void> => {
-  await database.runTransaction((transaction) =>
-    transaction
-      .insert(localAlerts)
-      .values({ projectId, deliveries })
-      .onConflictDoUpdate({
-        target: localAlerts.projectId,
-        set: { deliveries },
-      }),
-  );
-};
-
-/** Returns none while offline: a repeated alert does less harm than a missed one. */
-const fetchPushedDeliveries = async (
-  { api }: AppSession,
-  projectId: string,
-): Promise<AlertDelivery[]> => {
-  try {
-    return (
-      await api.request({
-        method: "GET",
-        path: `/projects/${projectId}/pushed-alerts`,
-        schema: alertDeliveryListSchema,
-      })
-    ).deliveries;
-  } catch {
-    return [];
-  }
-};
 
 const planProject = async (
   session: AppSession,
@@ -101,7 +52,7 @@ const planProject = async (
     alerts: planAlerts({ activities, deliveries, leadDays, timeZone, now }),
   });
 
-  const plan = buildPlan(await readLocalDeliveries(session, project.id, now));
+  const plan = buildPlan(await readShownDeliveries(session, project.id, now));
   if (plan.alerts.every(({ at }) => at > now)) return plan;
   // The server may have pushed the due alert while the app was closed.
   return buildPlan([
@@ -144,6 +95,21 @@ const keepEarliestAlerts = (
   }));
 };
 
+const listLocalDeliveries = (
+  { project, deliveries, alerts }: ProjectPlan,
+  now: Date,
+): LocalDelivery[] => [
+  ...deliveries,
+  ...alerts.flatMap((alert) => {
+    const scheduledId =
+      alert.at > now ? getAlertId(project.id, alert.date) : undefined;
+    return listDeliveries(alert).map((delivery) => ({
+      ...delivery,
+      scheduledId,
+    }));
+  }),
+];
+
 const updateNotifications = async (
   session: AppSession,
   { alertLeadDays, language }: AlertPreferences,
@@ -179,11 +145,12 @@ const updateNotifications = async (
     device.notifications.setScheduled(
       notifications.filter(({ at }) => at > now),
     ),
-    ...plans.map(({ project, deliveries, alerts }) =>
-      storeLocalDeliveries(session, project.id, [
-        ...deliveries,
-        ...alerts.flatMap(listDeliveries),
-      ]),
+    ...plans.map((plan) =>
+      storeLocalDeliveries(
+        session,
+        plan.project.id,
+        listLocalDeliveries(plan, now),
+      ),
     ),
   ]);
 };
