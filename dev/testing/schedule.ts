@@ -1,6 +1,13 @@
+import { createRecordIndex } from "@chalkline/common/records/recordIndex";
+import { buildTimeline } from "@chalkline/common/schedule/timeline";
+import type {
+  Collection,
+  RecordOf,
+} from "@chalkline/common/schemas/records/collections";
 import type { ImportSummary } from "@chalkline/common/schemas/scheduleImport";
 import type { AxiosResponse } from "axios";
 import { encodeMultipartForm, requireSuccess } from "./http";
+import { pullRecords } from "./notes";
 import type { TestUser } from "./serverControl";
 
 /** A Task element's children by name; an `undefined` one is left out. */
@@ -60,3 +67,26 @@ export const importTasks = (
   tasks: TaskElements[],
 ): Promise<ImportSummary> =>
   requireSuccess(postSchedule(manager, projectId, buildScheduleXml(tasks)));
+
+/** Leaves out deleted records. */
+export const pullCollection = async <Name extends Collection>(
+  user: TestUser,
+  projectId: string,
+  collection: Name,
+): Promise<readonly RecordOf<Name>[]> =>
+  createRecordIndex(await pullRecords(user, projectId)).getAll(collection);
+
+/** Returns the timeline's names, indented by depth; a stage's ends in a slash. */
+export const pullScheduleTree = async (
+  user: TestUser,
+  projectId: string,
+): Promise<string[]> =>
+  buildTimeline(
+    await pullCollection(user, projectId, "stages"),
+    await pullCollection(user, projectId, "activities"),
+    [],
+  ).map(
+    (row) =>
+      "  ".repeat(row.ancestorIds.length) +
+      (row.type === "stage" ? `${row.stage.name}/` : row.activity.name),
+  );

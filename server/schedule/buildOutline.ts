@@ -86,7 +86,10 @@ const linkParents = (tasks: TaskFields[]): TaskNode[] => {
   return nodes;
 };
 
-const findDateFault = (start: string, finish: string): SkipReason | null => {
+const findDateSkipReason = (
+  start: string,
+  finish: string,
+): SkipReason | null => {
   if (!start || !finish) return "missing-date";
   return finish < start ? "finish-before-start" : null;
 };
@@ -100,7 +103,7 @@ export const buildOutline = (allTasks: TaskFields[]): Outline => {
   const nearestStageUids = new Map<TaskNode | undefined, string | null>();
   const outline: Outline = { stages: [], activities: [], skippedTasks: [] };
 
-  const findRowFault = (task: TaskFields): SkipReason | null => {
+  const findRowSkipReason = (task: TaskFields): SkipReason | null => {
     if (isTrue(task.ExternalTask)) return "external-task";
     if (isActiveFlagUsed && isFalse(task.Active)) return "inactive";
     if (!task.UID) return "missing-uid";
@@ -115,7 +118,8 @@ export const buildOutline = (allTasks: TaskFields[]): Outline => {
     const start = parseDate(task.Start);
     const finish = parseDate(task.Finish);
     const reason =
-      findRowFault(task) ?? (isStage ? null : findDateFault(start, finish));
+      findRowSkipReason(task) ??
+      (isStage ? null : findDateSkipReason(start, finish));
     nearestStageUids.set(node, reason ? parentUid : task.UID);
     if (reason) {
       outline.skippedTasks.push({

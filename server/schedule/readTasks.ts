@@ -46,10 +46,7 @@ export const readTasks = (bytes: Uint8Array): TaskFields[] | null => {
     document = XmlDocument.fromBuffer(bytes, { option: PARSE_OPTION });
     const tasks = document.get(TASKS_XPATH);
     if (document.dtd || !tasks) return null;
-    return tasks
-      .find(TASK_XPATH)
-
-      .map(readFields);
+    return tasks.find(TASK_XPATH).map(readFields);
   } catch (error) {
     if (error instanceof XmlParseError) return null;
     throw error;

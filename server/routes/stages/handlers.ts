@@ -4,9 +4,10 @@ import {
   createStageRequestSchema,
   stageInputSchema,
 } from "@chalkline/common/schemas/stages";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Request } from "express";
 import type { ServerContext } from "../../context";
+import type { Database } from "../../database/connection";
 import {
   findRecord,
   listRecords,
@@ -34,6 +35,23 @@ const requireStage = (stages: Stage[], request: Request): Stage => {
       `stage ${stageId} is not in this project`,
     );
   return stage;
+};
+
+/** Stages and activities share one `order` sequence. */
+const getNextOrder = async (
+  database: Database,
+  projectId: string,
+): Promise<number> => {
+  const [row] = await database
+    .select({ maxOrder: sql<number | null>`max((data->>'order')::int)` })
+    .from(records)
+    .where(
+      and(
+        eq(records.scopeId, projectId),
+        inArray(records.collection, ["stages", "activities"]),
+      ),
+    );
+  return (row?.maxOrder ?? -1) + 1;
 };
 
 export const createStageHandlers = ({
@@ -89,11 +107,6 @@ export const createStageHandlers = ({
               `parentId ${parentId} is not a stage of this project`,
             );
           }
-          const order =
-            stages.reduce(
-              (maxOrder, other) => Math.max(maxOrder, other.order),
-              -1,
-            ) + 1;
           return storeRecord("stages", {
             id,
             version: 0,
@@ -102,7 +115,7 @@ export const createStageHandlers = ({
             parentId,
             code,
             name,
-            order,
+            order: await getNextOrder(transaction, projectId),
             externalUid: null,
           });
         },
