@@ -87,6 +87,21 @@ it("retries a dry run that failed offline", async () => {
   expect(await screen.findByText("12 added")).toBeOnTheScreen();
 });
 
+it("shows the failure of an import during which the manager pressed Close", async () => {
+  const phone = await openSchedule();
+  await pickFile(phone, buildScheduleXml(TWELVE_TASKS));
+  await screen.findByText("12 added");
+  phone.device.link.setFaults([
+    { mode: "delay", route: "POST /projects", delayMs: 60_000 },
+  ]);
+  await pressControl("Import");
+
+  await pressControl("Close");
+  phone.device.setOnline(false);
+
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+});
+
 describe("with an imported schedule", () => {
   beforeEach(() => importTasks(team.manager, team.project.id, TWELVE_TASKS));
 

@@ -168,18 +168,29 @@ describe("guidance", () => {
   });
 });
 
-it("counts the activities that an alert has no room to name", () => {
-  const formatAlert = createAlertFormatter(
-    { id: "p", name: "Block A" },
-    createRecordIndex(),
-  );
+describe("the body of an alert for 8 activities", () => {
   const activities = Array.from({ length: 8 }, (_, index) =>
     buildActivity(`Zone ${index}`, POUR.start),
   );
+  const formatBody = (libraryItems) => {
+    const formatAlert = createAlertFormatter(
+      { id: "p", name: "Block A" },
+      createRecordIndex({ libraryItems }),
+    );
+    return formatAlert({ date: "2040-03-13", activities }, "en").body;
+  };
 
-  expect(formatAlert({ date: "2040-03-13", activities }, "en").body).toMatch(
-    /Zone 4 \(15 Mar 2040\)\nand 3 more$/,
-  );
+  it("names the first 5, and counts the others", () => {
+    expect(formatBody([])).toMatch(/Zone 4 \(15 Mar 2040\)\nand 3 more$/);
+  });
+
+  it("truncates long guidance without dropping an activity", () => {
+    const items = ["A", "B", "C"].map((letter) =>
+      buildLibraryItem({ title: letter.repeat(140), stageTags: ["zone"] }),
+    );
+
+    expect(formatBody(items)).toMatch(/Zone 4 .+…\nand 3 more$/);
+  });
 });
 
 describe("the timeline", () => {
@@ -224,5 +235,15 @@ describe("the timeline", () => {
     ["the top once all work has ended", "2041-01-01", "Foundations"],
   ])("opens at %s", (_row, today, expectedId) => {
     expect(rows[findTodayIndex(rows, today)].id).toBe(expectedId);
+  });
+
+  it("does not open at an activity that spans the whole project", () => {
+    const supervision = buildActivity("Supervision", "2040-01-01", {
+      finish: "2040-12-31",
+      order: -2,
+    });
+    const allRows = buildTimeline(STAGES, [supervision, ...activities], []);
+
+    expect(allRows[findTodayIndex(allRows, "2040-06-05")].id).toBe("Handover");
   });
 });

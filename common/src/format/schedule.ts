@@ -76,7 +76,9 @@ export const describeImport = (
     .map(({ reason }, index) => {
       const name = taskNames.skipped[index];
       return t(`schedule.import.skipReasons.${reason}`, {
-        name: name ? `“${name}”` : t("schedule.import.unnamedTask"),
+        name: name
+          ? t("schedule.import.namedTask", { name })
+          : t("schedule.import.unnamedTask"),
       });
     });
 

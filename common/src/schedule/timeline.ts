@@ -1,7 +1,13 @@
+import { parseISO } from "date-fns/parseISO";
+import { subDays } from "date-fns/subDays";
+import { toCalendarDate } from "../format/dates";
 import { isOpen } from "../rules/noteState";
 import type { Note } from "../schemas/records/notes";
 import type { Activity, Stage } from "../schemas/records/schedule";
 import { groupBy } from "./groupBy";
+
+// An activity that spans the project, such as site supervision, would otherwise always be the current one.
+const RECENT_START_DAYS = 30;
 
 export type DateRange = Pick<Activity, "start" | "finish">;
 
@@ -26,6 +32,9 @@ export interface TimelineActivity extends BaseRow {
 }
 
 export type TimelineRow = TimelineStage | TimelineActivity;
+
+export const compareByStart = (a: Activity, b: Activity): number =>
+  a.start.localeCompare(b.start) || a.order - b.order;
 
 const listActivities = (rows: TimelineRow[]): Activity[] =>
   rows.flatMap((row) => (row.type === "activity" ? row.activity : []));
@@ -97,21 +106,26 @@ export const listTopStageIds = (rows: TimelineRow[]): string[] =>
     )
     .map(({ id }) => id);
 
+/** Of the unfinished activities: the first that started recently, else the next to start, else the first. */
+const findCurrentActivity = (
+  activities: Activity[],
+  today: string,
+): Activity | undefined => {
+  const minStart = toCalendarDate(subDays(parseISO(today), RECENT_START_DAYS));
+  const unfinished = activities.filter(({ finish }) => finish >= today);
+  return (
+    unfinished.find(({ start }) => start >= minStart && start <= today) ??
+    unfinished.filter(({ start }) => start > today).sort(compareByStart)[0] ??
+    unfinished[0]
+  );
+};
+
 /**
- * Returns the index at which the list opens: the first activity under way,
- * else the next to start, else 0. Stage headings directly above it stay in view.
+ * Returns the index at which the list opens: the current activity's, else 0.
+ * Stage headings directly above it stay in view.
  */
 export const findTodayIndex = (rows: TimelineRow[], today: string): number => {
-  const remaining = listActivities(rows).filter(
-    ({ finish }) => finish >= today,
-  );
-  const earliestStart = remaining.reduce<DateRange | null>(
-    mergeRanges,
-    null,
-  )?.start;
-  const activity = remaining.find(
-    ({ start }) => start <= today || start === earliestStart,
-  );
+  const activity = findCurrentActivity(listActivities(rows), today);
   let index = Math.max(
     0,
     rows.findIndex(({ id }) => id === activity?.id),
@@ -130,6 +144,3 @@ export const getTiming = (
   if (finish < today) return "past";
   return start > today ? "future" : "current";
 };
-
-export const compareByStart = (a: Activity, b: Activity): number =>
-  a.start.localeCompare(b.start) || a.order - b.order;

@@ -37,10 +37,11 @@ export const schedule = {
     inside: "Inside {{name}}",
     importedHint:
       "This stage comes from the schedule file. The next import undoes this change, unless you make it in the file too.",
-    deleteQuestion: "Delete {{name}}?",
-    deleteToParent: "Its notes, activities and sub-stages move to {{name}}.",
+    deleteQuestion: "Delete this stage?",
+    deleteToParent:
+      "The notes, activities and sub-stages of “{{name}}” move up a level.",
     deleteToTop:
-      "Its notes and activities are kept without a stage, and its sub-stages move up a level.",
+      "The notes and activities of “{{name}}” are kept without a stage, and its sub-stages move up a level.",
   },
   activity: {
     title: "Activity",
@@ -75,6 +76,7 @@ export const schedule = {
       removed_one: "{{count, number}} no longer in the file",
       removed_other: "{{count, number}} no longer in the file",
     },
+    namedTask: "“{{name}}”",
     unnamedTask: "A task",
     skipReasons: {
       "external-task": "{{name}} belongs to another project file",

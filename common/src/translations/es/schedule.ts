@@ -39,10 +39,11 @@ export const schedule: typeof english.schedule = {
     inside: "Dentro de {{name}}",
     importedHint:
       "Esta etapa viene del archivo del plan. La próxima importación deshará este cambio, salvo que lo hagas también en el archivo.",
-    deleteQuestion: "¿Eliminar {{name}}?",
-    deleteToParent: "Sus notas, actividades y subetapas pasan a {{name}}.",
+    deleteQuestion: "¿Eliminar esta etapa?",
+    deleteToParent:
+      "Las notas, actividades y subetapas de «{{name}}» suben un nivel.",
     deleteToTop:
-      "Sus notas y actividades se conservan sin etapa, y sus subetapas suben un nivel.",
+      "Las notas y actividades de «{{name}}» se conservan sin etapa, y sus subetapas suben un nivel.",
   },
   activity: {
     title: "Actividad",
@@ -77,6 +78,7 @@ export const schedule: typeof english.schedule = {
       removed_one: "{{count, number}} ya no está en el archivo",
       removed_other: "{{count, number}} ya no están en el archivo",
     },
+    namedTask: "«{{name}}»",
     unnamedTask: "Una tarea",
     skipReasons: {
       "external-task": "{{name}} pertenece a otro archivo de proyecto",

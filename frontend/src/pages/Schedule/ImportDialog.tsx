@@ -46,9 +46,16 @@ export const ImportDialog = ({
   const { summary, isUploading, error, refusalCode } = useStore(
     scheduleImport.store,
   );
+  const isImporting = isUploading && summary !== null;
 
   return (
-    <Dialog title={t("schedule.import.title")} onClose={onClose}>
+    <Dialog
+      title={t("schedule.import.title")}
+      onClose={() => {
+        // Closing would not cancel the import, and would hide its failure.
+        if (!isImporting) onClose();
+      }}
+    >
       <p className="muted">{scheduleImport.fileName}</p>
       {isUploading && !summary && (
         <Loading message={t("schedule.import.checking")} />

@@ -1,5 +1,4 @@
 import { Button } from "@app/components/Button";
-import { IconLabel } from "@app/components/IconLabel";
 import { ListRow } from "@app/components/ListRow";
 import { Notice } from "@app/components/Notice";
 import { Sheet } from "@app/components/Sheet";
@@ -84,7 +83,8 @@ export const ImportSheet = ({
   const { t } = useTranslation();
   const shared = useSharedStyles();
   const { summary, isUploading, error, refusalCode } = useStore(store);
-  const isChecking = isUploading && !summary;
+  const isChecking = isUploading && summary === null;
+  const isImporting = isUploading && summary !== null;
 
   const mainButton = refusalCode ? (
     <Button
@@ -102,10 +102,15 @@ export const ImportSheet = ({
   return (
     <Sheet
       title={t("schedule.import.title")}
-      onClose={onClose}
+      onClose={() => {
+        // Closing would delete the file during its upload, and hide the failure.
+        if (!isImporting) onClose();
+      }}
       footer={!isChecking && mainButton}
     >
-      <IconLabel icon="file-document-outline" label={fileName} />
+      <Text variant="bodyMedium" style={shared.mutedText}>
+        {fileName}
+      </Text>
       {isChecking && (
         <View style={shared.row}>
           <ActivityIndicator />

@@ -3,7 +3,6 @@ import { useConfirmation } from "@app/context/ConfirmContext";
 import { useProject } from "@app/context/ProjectContext";
 import { useSession } from "@app/context/SessionContext";
 import { useAction } from "@app/hooks/useAction";
-import { useRecord } from "@app/hooks/useReplica";
 import { deleteStage } from "@chalkline/common/client/schedule";
 import {
   canInspect,
@@ -27,16 +26,18 @@ export const StageMenu = ({ stage, onEdit }: StageMenuProps): ReactNode => {
   const { api, client } = useSession();
   const { actor } = useProject();
   const requestConfirmation = useConfirmation();
-  const parent = useRecord("stages", stage.parentId);
   const isManager = canManageProject(actor);
   const title = formatStageLabel(stage);
 
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: t("schedule.stage.deleteQuestion", { name: stage.name }),
-      message: parent
-        ? t("schedule.stage.deleteToParent", { name: parent.name })
-        : t("schedule.stage.deleteToTop"),
+      title: t("schedule.stage.deleteQuestion"),
+      message: t(
+        stage.parentId
+          ? "schedule.stage.deleteToParent"
+          : "schedule.stage.deleteToTop",
+        { name: stage.name },
+      ),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });

@@ -33,7 +33,7 @@ export const StageRow = ({
     >
       <TouchableRipple
         role="button"
-        aria-expanded={!isCollapsed}
+        aria-expanded={hasChildren ? !isCollapsed : undefined}
         disabled={!hasChildren}
         style={shared.fill}
         onPress={onToggle}

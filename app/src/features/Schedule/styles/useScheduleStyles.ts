@@ -53,7 +53,7 @@ export const useScheduleStyles = createStyles((colors) => ({
     paddingVertical: SPACING.xs,
   },
   summaryLines: {
-    gap: SPACING.xs,
+    gap: SPACING.md,
     paddingLeft: MARKER_COLUMN_WIDTH + SPACING.lg,
     paddingBottom: SPACING.sm,
   },
