@@ -1,4 +1,5 @@
-import type { RequestListener, Server as HttpServer } from "node:http";
+import type { Server as HttpServer } from "node:http";
+import type { Express } from "express";
 import { createApp, type AppOptions } from "./app";
 import type { ServerContext, ServerServices } from "./context";
 import { connectDatabase } from "./database/connection";
@@ -16,14 +17,14 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 interface ServerOptions extends ServerServices, AppOptions {
-  /** Not listening yet. The entry point attaches `handleRequest` and listens. */
+  /** Not listening yet. The entry point attaches `app` and listens. */
   httpServer: HttpServer;
   databaseUrl: string;
 }
 
 export interface Server {
   context: ServerContext;
-  handleRequest: RequestListener;
+  app: Express;
   /** Lets requests and jobs in progress finish, then releases everything. */
   close: () => Promise<void>;
 }
@@ -66,7 +67,7 @@ export const createServer = async ({
 
   return {
     context,
-    handleRequest: createApp(context, { trustProxy, serveWorkspace }),
+    app: createApp(context, { trustProxy, serveWorkspace }),
     close: async () => {
       context.sockets.close();
       await closeHttpServer(httpServer);

@@ -1,4 +1,3 @@
-import { warmUpRenderer } from "./pdf/warmUpRenderer";
 import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 import http from "node:http";
@@ -8,6 +7,7 @@ import { createSmtpMailer } from "./emails/smtpMailer";
 import { readEnvironment } from "./env";
 import { createLogger } from "./logger";
 import { createDirectoryMediaStore } from "./media/mediaStore";
+import { warmUpRenderer } from "./pdf/warmUpRenderer";
 import { createExpoPushSender } from "./push/expoPushSender";
 import { createWorkspaceRouter } from "./routes/workspace";
 import { createWorkerPool } from "./workers/workerPool";
@@ -40,7 +40,7 @@ const server = await createServer({
   ),
   getNow: () => new Date(),
 });
-httpServer.on("request", server.handleRequest);
+httpServer.on("request", server.app);
 
 await warmUpRenderer(server.context);
 await once(httpServer.listen(env.PORT, env.HOST), "listening");

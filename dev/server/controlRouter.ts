@@ -1,10 +1,10 @@
 import type { Server } from "@chalkline/server/createServer";
-import { listRoutes } from "./listRoutes";
-import express, { Router, type Express } from "express";
+import express, { Router } from "express";
 import { z } from "zod";
 import { faultSchema, type FaultInjector } from "../network/faults";
 import type { FakeMailer } from "./fakeMailer";
 import type { FakePushSender } from "./fakePushSender";
+import { listRoutes } from "./listRoutes";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
@@ -38,7 +38,7 @@ export const createControlRouter = (
       );
     })
     .get("/routes", (_request, response) => {
-      response.json(listRoutes((server.handleRequest as Express).router));
+      response.json(listRoutes(server.app.router));
     })
     .post("/jobs/:name", async (request, response) => {
       response.json({

@@ -1,5 +1,3 @@
-import { enqueueAlertCheck } from "@chalkline/server/queue/alerts";
-import { createExpoPushSender } from "@chalkline/server/push/expoPushSender";
 import http from "node:http";
 import path from "node:path";
 import { createServer, type Server } from "@chalkline/server/createServer";
@@ -7,6 +5,8 @@ import type { Mailer } from "@chalkline/server/emails/mailer";
 import { createSmtpMailer } from "@chalkline/server/emails/smtpMailer";
 import { createLogger } from "@chalkline/server/logger";
 import { createDirectoryMediaStore } from "@chalkline/server/media/mediaStore";
+import { createExpoPushSender } from "@chalkline/server/push/expoPushSender";
+import { enqueueAlertCheck } from "@chalkline/server/queue/alerts";
 import { createWorkspaceRouter } from "@chalkline/server/routes/workspace/index";
 import { createWorkerPool } from "@chalkline/server/workers/workerPool";
 import express from "express";
@@ -101,7 +101,7 @@ export const startDevServer = async (
     if (request.url?.startsWith("/dev/")) controlApp(request, response);
     else
       faultInjector.interceptRequest(request, response, () => {
-        server.handleRequest(request, response);
+        server.app(request, response);
       });
   });
 

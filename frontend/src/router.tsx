@@ -1,16 +1,16 @@
-import { ReportsPage } from "./pages/Reports";
-import { AccountDeletedPage } from "./pages/AccountDeleted";
-import { AccountPage } from "./pages/Account";
-import { SchedulePage } from "./pages/Schedule";
-import { DashboardPage } from "./pages/Dashboard";
 import { createBrowserRouter, Navigate } from "react-router-dom";
 import { Loading } from "./components/Loading";
 import { FailurePage } from "./layout/FailurePage";
 import { ProjectGate } from "./layout/ProjectGate";
 import { SessionGate } from "./layout/SessionGate";
 import { StartPage } from "./layout/StartPage";
+import { AccountPage } from "./pages/Account";
+import { AccountDeletedPage } from "./pages/AccountDeleted";
+import { DashboardPage } from "./pages/Dashboard";
 import { NoteDetailPage } from "./pages/NoteDetail";
 import { NotesPage } from "./pages/Notes";
+import { ReportsPage } from "./pages/Reports";
+import { SchedulePage } from "./pages/Schedule";
 import { restoreSession } from "./services/session";
 
 export const router = createBrowserRouter(

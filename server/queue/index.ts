@@ -1,12 +1,12 @@
-import { startMediaCleanupWorker } from "./mediaCleanup";
-import { startAlertWorkers } from "./alerts";
-import { startReportWorker } from "./reports";
-import { startForwardWorkers } from "./forwards";
-import { startDeletionWorkers } from "./deletions";
-import { startCredentialCleanupWorker } from "./expiredCredentials";
 import type { ServerContext } from "../context";
 import { startPushWorkers } from "../push/workers";
+import { startAlertWorkers } from "./alerts";
+import { startDeletionWorkers } from "./deletions";
+import { startCredentialCleanupWorker } from "./expiredCredentials";
+import { startForwardWorkers } from "./forwards";
 import { startInvitationWorker } from "./invitations";
+import { startMediaCleanupWorker } from "./mediaCleanup";
+import { startReportWorker } from "./reports";
 
 export const startJobWorkers = async (
   context: ServerContext,

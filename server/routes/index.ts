@@ -1,18 +1,18 @@
-import { createReportsRouter } from "./reports";
-import { createForwardsRouter } from "./forwards";
-import { createChatsRouter } from "./chats";
-import { createDevicesRouter } from "./devices";
-import { createScheduleRouter } from "./schedule";
-import { createLibraryRouter } from "./library";
 import { MAX_SYNC_BODY_BYTES } from "@chalkline/common/schemas/limits";
 import express, { Router } from "express";
 import type { ServerContext } from "../context";
 import { createAuthRouter } from "./auth";
 import { createAuthMiddleware } from "./auth/middleware";
+import { createChatsRouter } from "./chats";
+import { createDevicesRouter } from "./devices";
+import { createForwardsRouter } from "./forwards";
+import { createLibraryRouter } from "./library";
 import { createMeRouter } from "./me";
 import { createMediaRouter } from "./media";
 import { createMembersRouter } from "./members";
 import { createProjectsRouter } from "./projects";
+import { createReportsRouter } from "./reports";
+import { createScheduleRouter } from "./schedule";
 import { createStagesRouter } from "./stages";
 import { createSyncRouter } from "./sync";
 

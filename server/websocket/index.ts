@@ -1,4 +1,3 @@
-import { serveChat } from "../chat/serveChat";
 import {
   STATUS_CODES,
   type IncomingMessage,
@@ -6,6 +5,7 @@ import {
 } from "node:http";
 import type { Duplex } from "node:stream";
 import { WebSocketServer } from "ws";
+import { serveChat } from "../chat/serveChat";
 import type { ServerContext } from "../context";
 import { RECORDS_TOPIC } from "../database/writeRecords";
 import {

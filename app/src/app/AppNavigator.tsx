@@ -1,15 +1,17 @@
-import { reportsScreens } from "@app/features/Reports/routes";
-import { forwardScreens } from "@app/features/Forward/routes";
-import { scheduleScreens } from "@app/features/Schedule/routes";
-import { libraryScreens } from "@app/features/Library/routes";
-import { chatScreens } from "@app/features/Chat/routes";
-import { activeProjectScreens } from "@app/features/Projects/routes";
-import { profileScreens } from "@app/features/Profile/routes";
-import { statsScreens } from "@app/features/Stats/routes";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { ConfirmProvider } from "@app/context/ConfirmContext";
+import { chatScreens } from "@app/features/Chat/routes";
+import { forwardScreens } from "@app/features/Forward/routes";
+import { libraryScreens } from "@app/features/Library/routes";
 import { notesScreens } from "@app/features/Notes/routes";
-import { projectsScreens } from "@app/features/Projects/routes";
+import { profileScreens } from "@app/features/Profile/routes";
+import {
+  activeProjectScreens,
+  projectsScreens,
+} from "@app/features/Projects/routes";
+import { reportsScreens } from "@app/features/Reports/routes";
+import { scheduleScreens } from "@app/features/Schedule/routes";
+import { statsScreens } from "@app/features/Stats/routes";
 import { syncScreens } from "@app/features/Sync/routes";
 import { ThemeContext } from "@app/theme/themes";
 import { NavigationContainer } from "@react-navigation/native";

@@ -1,10 +1,10 @@
-import { ScheduleScreen } from "@app/features/Schedule/screens/ScheduleScreen";
-import { LibraryScreen } from "@app/features/Library/screens/LibraryScreen";
 import { ProjectGate } from "@app/components/ProjectGate";
 import { useScreenStyles } from "@app/components/styles/useScreenStyles";
+import { LibraryScreen } from "@app/features/Library/screens/LibraryScreen";
 import { NotesListScreen } from "@app/features/Notes/screens/NotesListScreen";
 import { ProfileScreen } from "@app/features/Profile/screens/ProfileScreen";
 import { ProjectsListScreen } from "@app/features/Projects/screens/ProjectsListScreen";
+import { ScheduleScreen } from "@app/features/Schedule/screens/ScheduleScreen";
 import { useReplica } from "@app/hooks/useReplica";
 import { useColors } from "@app/theme/themes";
 import {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema } from "./fields";
 import { recordsSchema } from "./records/collections";
 
-export const MEDIA_KINDS = ["photo", "attachment", "pdf", "logo"] as const;
+const MEDIA_KINDS = ["photo", "attachment", "pdf", "logo"] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
 export const MEDIA_VARIANTS = ["thumbnail", "print"] as const;

@@ -1,6 +1,6 @@
 import type { Note } from "../schemas/records/notes";
-import { getSortedNotes } from "./sortNotes";
 import { normalizeText } from "./normalizeText";
+import { getSortedNotes } from "./sortNotes";
 
 const MAX_SUGGESTIONS = 6;
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
+import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { requireSuccess } from "@chalkline/dev/testing/http";
 import {
   createLibraryItem,
@@ -29,7 +30,6 @@ import {
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { openTestSocket } from "@chalkline/dev/testing/socket";
-import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
 
 const MANAGERS = ["manager"];
