@@ -103,6 +103,19 @@ describe("Sign-in", () => {
     ).toBeOnTheScreen();
   });
 
+  it("empties the input after a wrong code, so that the next one can be typed", async () => {
+    const email = createEmailAddress();
+    await launchApp(server);
+    await requestCode(email);
+    await screen.findByText("Check your e-mail");
+    const code = await server.getLatestCode(email);
+
+    await fillField("6-digit code", code === "000000" ? "111111" : "000000");
+
+    await screen.findByText(/^That code is wrong/);
+    expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
+  });
+
   it("offers a retry when the server is unreachable", async () => {
     const phone = await launchApp(server);
     phone.device.setOnline(false);

@@ -200,6 +200,22 @@ describe("Members", () => {
     expect(screen.getByText(email)).toBeOnTheScreen();
   });
 
+  it("invites an address that was pasted with its name", async () => {
+    const email = createEmailAddress();
+
+    await sendInvitation(`Ana Ruiz <${email}>`);
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+  });
+
+  it("asks for one address when two were pasted", async () => {
+    await sendInvitation("ana@example.com, luis@example.com");
+
+    expect(
+      await screen.findByText("Enter an address such as name@company.com"),
+    ).toBeOnTheScreen();
+  });
+
   it("explains that an address is already a member", async () => {
     await sendInvitation(team.inspector.email);
 

@@ -2,6 +2,7 @@ import { differenceInDays } from "date-fns/differenceInDays";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
+import type { Database } from "../database/connection";
 import {
   deletionRequests,
   type DeletionDetails,
@@ -30,10 +31,29 @@ export const DELETION_JOB = {
   queueOptions: { retryLimit: 1_000_000 },
 };
 
+/** Apart from DELETION_JOB, whose repetition would erase what was sent to the address since. */
+const CONFIRMATION_JOB = { ...DELETION_JOB, name: "confirm-deletion" };
+
+interface PendingRequest {
+  userId: string;
+  requestedAt: Date;
+  details: DeletionDetails;
+}
+
+const findPendingRequest = async (
+  database: Database,
+  requestId: string,
+): Promise<PendingRequest | null> => {
+  const [request] = await database
+    .select()
+    .from(deletionRequests)
+    .where(eq(deletionRequests.id, requestId));
+  return request?.details ? { ...request, details: request.details } : null;
+};
+
 const sendConfirmation = async (
   { mailer, logger, getNow }: ServerContext,
-  details: DeletionDetails,
-  requestedAt: Date,
+  { details, requestedAt }: PendingRequest,
 ): Promise<void> => {
   try {
     await mailer.send({
@@ -54,14 +74,10 @@ const processRequest = async (
   requestId: string,
 ): Promise<void> => {
   const { database } = context;
-  const isRequest = eq(deletionRequests.id, requestId);
-  const [request] = await database
-    .select()
-    .from(deletionRequests)
-    .where(isRequest);
-  if (!request?.details) return;
+  const request = await findPendingRequest(database, requestId);
+  if (!request) return;
 
-  const { userId, details, requestedAt } = request;
+  const { userId, details } = request;
   await eraseUser(context, userId, details.email);
   await enqueueJob(
     context,
@@ -70,11 +86,22 @@ const processRequest = async (
     { userId },
     { startAfter: PDF_RECHECK_DELAY_SECONDS },
   );
-  await sendConfirmation(context, details, requestedAt);
+  await enqueueJob(context, database, CONFIRMATION_JOB, { requestId });
+};
+
+const confirmRequest = async (
+  context: ServerContext,
+  requestId: string,
+): Promise<void> => {
+  const { database } = context;
+  const request = await findPendingRequest(database, requestId);
+  if (!request) return;
+
+  await sendConfirmation(context, request);
   await database
     .update(deletionRequests)
     .set({ state: "done", details: null })
-    .where(isRequest);
+    .where(eq(deletionRequests.id, requestId));
 };
 
 export const startDeletionWorkers = async (
@@ -82,6 +109,9 @@ export const startDeletionWorkers = async (
 ): Promise<void> => {
   await startJobWorker(context, PDF_RECHECK_JOB, ({ userId }) =>
     removeUserFromPdfs(context, userId),
+  );
+  await startJobWorker(context, CONFIRMATION_JOB, ({ requestId }) =>
+    confirmRequest(context, requestId),
   );
   await startJobWorker(context, DELETION_JOB, ({ requestId }) =>
     processRequest(context, requestId),

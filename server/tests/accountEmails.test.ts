@@ -1,3 +1,9 @@
+import {
+  requestDeletion,
+  waitForDeletion,
+} from "@chalkline/dev/testing/deletion";
+import { postForward, pullDispatches } from "@chalkline/dev/testing/forwards";
+import { createNote } from "@chalkline/dev/testing/notes";
 import { createProject } from "@chalkline/dev/testing/projects";
 import { findTablesContaining } from "@chalkline/dev/testing/searchDatabase";
 import { startTestServer } from "@chalkline/dev/testing/server";
@@ -64,6 +70,26 @@ it("delivers an invitation after a mail outage", async () => {
 });
 
 describe("a deletion whose confirmation cannot be sent", () => {
+  it("does not erase a later forward to the address when it retries", async () => {
+    const sender = await server.signIn();
+    const note = await createNote(sender, (await createProject(sender)).id, {
+      severity: "urgent",
+    });
+    const user = await server.signIn();
+    const { email } = user;
+    smtp.rejectAddress(email, 451);
+    await requestDeletion(user);
+    await waitUntil(() => smtp.getRejectionCount(email) > 0);
+
+    await postForward(sender, note, { recipients: [{ email }] });
+    smtp.acceptAddress(email);
+    await waitForDeletion(server, user);
+
+    expect(await pullDispatches(sender, note)).toMatchObject([
+      { recipient: email },
+    ]);
+  });
+
   it.each([
     ["is rejected", 550, 0],
     ["keeps failing for over 7 days", 451, 8],

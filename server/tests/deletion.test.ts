@@ -1,9 +1,16 @@
-import { randomUUID } from "node:crypto";
-import { readdir, readFile } from "node:fs/promises";
-import path from "node:path";
+import { toCalendarDate } from "@chalkline/common/format/dates";
 import { sendChatMessage } from "@chalkline/dev/testing/chat";
 import { deleteUser, getConfirmations } from "@chalkline/dev/testing/deletion";
+import {
+  downloadPdf,
+  postForward,
+  waitForDispatches,
+} from "@chalkline/dev/testing/forwards";
 import { requireSuccess } from "@chalkline/dev/testing/http";
+import {
+  listMediaFiles,
+  readStoredPdfs,
+} from "@chalkline/dev/testing/mediaFiles";
 import {
   addPhoto,
   applyOperations,
@@ -21,12 +28,12 @@ import {
   createTestReport,
   waitForPdfUrl,
 } from "@chalkline/dev/testing/reports";
+import { buildTask, importTasks } from "@chalkline/dev/testing/schedule";
 import { findTablesContaining } from "@chalkline/dev/testing/searchDatabase";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
-
-const JOB_TIMEOUT_MS = 60_000;
+import { addDays } from "date-fns/addDays";
 
 let server;
 beforeAll(async () => {
@@ -37,48 +44,9 @@ afterAll(() => server.stop());
 const findTables = (...texts) =>
   findTablesContaining(server.databaseUrl, texts);
 
-const listMediaFiles = async () => {
-  const entries = await readdir(server.dataDirectory, {
-    recursive: true,
-    withFileTypes: true,
-  });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => path.join(parentPath, name))
-    .filter((filePath) =>
-      filePath.startsWith(path.join(server.dataDirectory, "media")),
-    )
-    .sort();
-};
-
-/** Reads the media directory rather than the database, so that it finds leftover files too. */
-const readStoredPdfs = async () => {
-  const files = await Promise.all(
-    (await listMediaFiles()).map((filePath) => readFile(filePath)),
-  );
-  const pdfs = await Promise.all(
-    files
-      .filter((bytes) => bytes.toString("latin1", 0, 4) === "%PDF")
-      .map(readPdf),
-  );
-  return pdfs.map(({ text }) => text);
-};
-
 const forwardNote = async (user, note, channels, recipients) => {
-  await requireSuccess(
-    user.http.post(`/notes/${note.id}/forward`, {
-      id: randomUUID(),
-      channels,
-      recipients,
-    }),
-  );
-  await waitUntil(
-    async () =>
-      (await pullRecords(user, note.projectId)).dispatches.every(
-        ({ state }) => state === "sent",
-      ),
-    JOB_TIMEOUT_MS,
-  );
+  await requireSuccess(postForward(user, note, { channels, recipients }));
+  await waitForDispatches(user, note, ({ state }) => state === "sent");
 };
 
 const issueReport = async (manager, note) => {
@@ -93,18 +61,10 @@ const issueReport = async (manager, note) => {
 
 describe("a member who has used every feature", () => {
   const NAME = "Quirina Zabaleta";
-  let team, user, note, device, reportUrl, reportText;
+  let team, user, note, device, reportUrl, reportText, tablesBeforeDeletion;
 
   const readReport = async () =>
-    (
-      await readPdf(
-        (
-          await team.manager.http.get(reportUrl, {
-            responseType: "arraybuffer",
-          })
-        ).data,
-      )
-    ).text;
+    (await readPdf(await downloadPdf(team.manager, reportUrl))).text;
 
   beforeAll(async () => {
     team = await createTeam(server);
@@ -134,10 +94,20 @@ describe("a member who has used every feature", () => {
         payload: { noteId: note.id, from: "open", to: "in_progress", at },
       },
     ]);
-    await sendChatMessage(server.url, user, {
+    const { chatId, sequence } = await sendChatMessage(server.url, user, {
       chatId: note.id,
       text: "Propped for now",
     });
+    await user.http.put(`/projects/${projectId}/read-markers`, {
+      readMarkers: [{ chatId, sequence }],
+    });
+    await user.http.patch("/me", { alertLeadDays: 14 });
+    await importTasks(team.manager, projectId, [
+      buildTask(1, "Pour slab", 1, toCalendarDate(addDays(new Date(), 7))),
+    ]);
+    await waitUntil(async () =>
+      (await findTables(user.id)).includes("public.alert_deliveries"),
+    );
     await forwardNote(user, note, ["email"], [{ userId: team.manager.id }]);
     await forwardNote(
       team.manager,
@@ -172,8 +142,9 @@ describe("a member who has used every feature", () => {
       "public.users",
     ]);
     expect(
-      (await readStoredPdfs()).filter((text) => text.includes(NAME)),
+      (await readStoredPdfs(server)).filter((text) => text.includes(NAME)),
     ).toHaveLength(3);
+    tablesBeforeDeletion = await findTables(user.id);
     await deleteUser(server, user);
   });
 
@@ -183,8 +154,17 @@ describe("a member who has used every feature", () => {
     ).toEqual([]);
   });
 
+  it.each([
+    "public.alert_deliveries",
+    "public.read_markers",
+    "public.sessions",
+  ])("loses the rows in %s", async (tableName) => {
+    expect(tablesBeforeDeletion).toContain(tableName);
+    expect(await findTables(user.id)).not.toContain(tableName);
+  });
+
   it("is in no stored PDF", async () => {
-    const texts = await readStoredPdfs();
+    const texts = await readStoredPdfs(server);
 
     expect(texts).toHaveLength(4);
     expect(texts.join()).not.toMatch(/Quirina|Zabaleta|@example\.com/);
@@ -237,7 +217,7 @@ describe("an organization with no other active member", () => {
   let owner, project, otherMediaFiles;
 
   beforeAll(async () => {
-    otherMediaFiles = await listMediaFiles();
+    otherMediaFiles = await listMediaFiles(server);
     owner = await server.signIn();
     project = await createProject(owner, {
       name: "Quarry Lane",
@@ -279,7 +259,7 @@ describe("an organization with no other active member", () => {
   });
 
   it("loses its media files, while other organizations keep theirs", async () => {
-    expect(await listMediaFiles()).toEqual(otherMediaFiles);
+    expect(await listMediaFiles(server)).toEqual(otherMediaFiles);
   });
 
   it("is named in the confirmation e-mail", async () => {

@@ -1,6 +1,5 @@
-import { rescheduleAlerts } from "@app/features/Schedule/services/rescheduleAlerts";
-import { TransientError } from "@chalkline/common/client/errors";
 import type { DeviceServices } from "@app/device/services";
+import { rescheduleAlerts } from "@app/features/Schedule/services/rescheduleAlerts";
 import { createLocalDatabase } from "@app/storage/database";
 import { MEDIA_DIRECTORY } from "@app/storage/paths";
 import { createStoredValue, type StoredValue } from "@app/storage/storedValue";
@@ -9,6 +8,7 @@ import {
   emptyResponseSchema,
   type JsonApi,
 } from "@chalkline/common/client/api";
+import { TransientError } from "@chalkline/common/client/errors";
 import {
   userSchema,
   type Session,

@@ -36,7 +36,7 @@ export const updateProjectRequestSchema = projectInputSchema
   .partial();
 export type UpdateProjectRequest = z.infer<typeof updateProjectRequestSchema>;
 
-export const projectSummarySchema = projectSchema.extend({
+const projectSummarySchema = projectSchema.extend({
   role: z.enum(ROLES),
   openNoteCount: z.number(),
   organizationName: z.string(),

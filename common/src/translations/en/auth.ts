@@ -17,7 +17,7 @@ export const auth = {
   codeResent: "We sent a new code",
   changeEmail: "Use another address",
   sessionExpired:
-    "You were signed out. Anything not yet sent is safe on this phone, and syncs when you sign in again.",
+    "You were signed out. Unless you deleted your account, anything not yet sent syncs when you sign in again.",
   nameTitle: "What's your name?",
   nameIntro: "Your team sees it on your notes and messages.",
   name: "Full name",

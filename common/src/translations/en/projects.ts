@@ -4,7 +4,7 @@ export const projects = {
   checkInvitations: "Check for invitations",
   noInvitations: "No invitations yet",
   newProject: "New project",
-  current: "Open now",
+  current: "Current",
   showDetails: "Details of {{name}}",
   title: "Project",
   settings: "Project settings",

@@ -19,7 +19,7 @@ export const auth: typeof english.auth = {
   codeResent: "Hemos enviado otro código",
   changeEmail: "Usar otra dirección",
   sessionExpired:
-    "Se ha cerrado tu sesión. Lo que falte por enviar sigue en este teléfono y se sincronizará cuando vuelvas a entrar.",
+    "Se ha cerrado tu sesión. Si no has borrado tu cuenta, lo que falte por enviar se sincronizará cuando vuelvas a entrar.",
   nameTitle: "¿Cómo te llamas?",
   nameIntro: "Tu equipo verá tu nombre en tus notas y mensajes.",
   name: "Nombre completo",

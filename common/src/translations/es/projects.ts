@@ -6,7 +6,7 @@ export const projects: typeof english.projects = {
   checkInvitations: "Buscar invitaciones",
   noInvitations: "Aún no hay invitaciones",
   newProject: "Nuevo proyecto",
-  current: "Abierto ahora",
+  current: "Actual",
   showDetails: "Detalles de {{name}}",
   title: "Proyecto",
   settings: "Ajustes del proyecto",

@@ -8,6 +8,7 @@ import {
   requestSignInCode,
   verifySignInCode,
 } from "@chalkline/common/client/account";
+import { RefusalError } from "@chalkline/common/client/errors";
 import type { Session } from "@chalkline/common/schemas/account";
 import { SIGN_IN_CODE_LENGTH } from "@chalkline/common/schemas/limits";
 import { useState, type ReactNode } from "react";
@@ -27,9 +28,19 @@ export const CodeForm = ({ email, onVerified }: CodeFormProps): ReactNode => {
   const [code, setCode] = useState("");
 
   const verification = useAction(async (fullCode: string) => {
-    await onVerified(
-      await verifySignInCode(anonymousApi, { email, code: fullCode, language }),
-    );
+    try {
+      await onVerified(
+        await verifySignInCode(anonymousApi, {
+          email,
+          code: fullCode,
+          language,
+        }),
+      );
+    } catch (error) {
+      // A full input ignores typing, paste and autofill.
+      if (error instanceof RefusalError) setCode("");
+      throw error;
+    }
   });
 
   const resending = useAction(async () => {

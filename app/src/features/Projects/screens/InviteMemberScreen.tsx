@@ -11,15 +11,33 @@ import { useSession } from "@app/context/SessionContext";
 import { useDiscardGuard } from "@app/hooks/useDiscardGuard";
 import { useForm } from "@app/hooks/useForm";
 import { inviteMember } from "@chalkline/common/client/projects";
+import { parseAddresses } from "@chalkline/common/forward/addresses";
+import { emailSchema } from "@chalkline/common/schemas/fields";
 import {
   invitationRequestSchema,
   type InvitationRequest,
 } from "@chalkline/common/schemas/projects";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 import { RoleOptions } from "../components/RoleOptions";
 
 const INITIAL_VALUES: InvitationRequest = { email: "", role: "inspector" };
+
+/** Reads an address as a mail app copies it, "Name <a@example.com>". Other text is returned unchanged. */
+const extractAddress = (text: string): string => {
+  const {
+    addresses: [address, ...otherAddresses],
+    invalidParts,
+  } = parseAddresses(text);
+  return address && otherAddresses.length === 0 && invalidParts.length === 0
+    ? address
+    : text;
+};
+
+const invitationFormSchema = invitationRequestSchema.extend({
+  email: z.string().overwrite(extractAddress).pipe(emailSchema),
+});
 
 export const InviteMemberScreen = ({
   navigation,
@@ -29,7 +47,7 @@ export const InviteMemberScreen = ({
   const { project } = useProject();
   const form = useForm({
     initialValues: INITIAL_VALUES,
-    schema: invitationRequestSchema,
+    schema: invitationFormSchema,
     onSubmit: async (invitation) => {
       await client.storeRecords(project.id, {
         memberships: [await inviteMember(api, project.id, invitation)],

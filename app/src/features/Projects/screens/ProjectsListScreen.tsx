@@ -17,6 +17,7 @@ import { ProjectCard } from "../components/ProjectCard";
 
 const NoProjects = (): ReactNode => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { client } = useSession();
   const { email } = useUser();
   const invitationCheck = useAction(async () => {
@@ -31,6 +32,12 @@ const NoProjects = (): ReactNode => {
       title={t("projects.empty")}
       message={t("projects.emptyHint", { email })}
     >
+      <Button
+        label={t("projects.newProject")}
+        onPress={() => {
+          navigation.navigate("ProjectForm");
+        }}
+      />
       <Button
         mode="text"
         label={t("projects.checkInvitations")}
