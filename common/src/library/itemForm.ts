@@ -116,9 +116,7 @@ export const createTemplateValues = (
     body: note.body,
     defaultSeverity: note.severity,
     stageTags: stage ? [stage.name] : [],
-    standardIds: listStandards(records, [...linkedItemIds])
-      .filter(({ kind }) => kind !== "template")
-      .map(({ id }) => id),
+    standardIds: listStandards(records, [...linkedItemIds]).map(({ id }) => id),
   };
 };
 

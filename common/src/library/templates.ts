@@ -4,14 +4,18 @@ import type { RecordReader } from "../records/recordIndex";
 import { MAX_NOTE_TITLE_LENGTH } from "../schemas/limits";
 import type { LibraryItem } from "../schemas/records/library";
 
-/** Returns the standards that a template attaches, leaving out deleted ones. */
+/** Whether a template can attach `item`: a standard or reference that is not deleted. */
+export const isAttachable = (item: LibraryItem): boolean =>
+  item.kind !== "template" && item.deletedAt === null;
+
+/** Returns the items of `standardIds` that are still attachable. */
 export const listStandards = (
   records: RecordReader,
   standardIds: readonly string[],
 ): LibraryItem[] =>
   standardIds
     .flatMap((id) => records.get("libraryItems", id) ?? [])
-    .filter(({ deletedAt }) => deletedAt === null);
+    .filter(isAttachable);
 
 const addLinks = (draft: Draft, items: LibraryItem[]): Draft =>
   setDraftContent(draft, {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { isAttachable } from "@chalkline/common/library/templates";
 import { deduplicateTags } from "@chalkline/common/rules/stageTags";
 import type { LibraryItemInput } from "@chalkline/common/schemas/library";
 import { getMediaId, getMediaUrl } from "@chalkline/common/schemas/media";
@@ -132,7 +133,20 @@ export const saveItem = async (
       `library item ${id} belongs to another project`,
     );
 
-  const item = await buildItem(writer, id, input, storedItem);
+  const requestedItem = await buildItem(writer, id, input, storedItem);
+  // The editors don't list a deleted standard, so sharing its template must not share it.
+  const standards = (await requireStandards(writer, requestedItem)).filter(
+    (standard) =>
+      input.scope === "project" ||
+      standard.projectId === null ||
+      isAttachable(standard),
+  );
+  const item = {
+    ...requestedItem,
+    standardIds: requestedItem.standardIds.filter((standardId) =>
+      standards.some((standard) => standard.id === standardId),
+    ),
+  };
   if (storedItem) {
     // A retry after a lost response has a stale baseVersion, but changes nothing.
     if (isDeepStrictEqual(item, storedItem)) return storedItem;
@@ -151,7 +165,6 @@ export const saveItem = async (
       );
   }
 
-  const standards = await requireStandards(writer, item);
   if (item.projectId === null) await widenReferences(writer, item, standards);
   return writer.storeRecord("libraryItems", { ...item, updatedAt: writer.now });
 };
