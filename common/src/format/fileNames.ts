@@ -4,7 +4,8 @@ import { strToU8 } from "fflate";
 const MAX_FILE_NAME_BYTES = 200;
 
 // Path separators, characters that Windows forbids or a file URI reserves, and invisible ones.
-const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|#%\p{Cc}\p{Cf}\p{Cs}]/gu;
+// expo-file-system does not escape "[", "]" or "^", which Android's URI parser rejects.
+const UNSAFE_CHARACTER_PATTERN = /[/\\:*?"<>|#%[\]^\p{Cc}\p{Cf}\p{Cs}]/gu;
 const EXTENSION_PATTERN = /\.[A-Za-z0-9]{1,10}$/;
 
 const truncateToBytes = (text: string, maxBytes: number): string => {
