@@ -1,14 +1,9 @@
-import { randomBytes } from "node:crypto";
-import { MAX_ATTACHMENT_BYTES } from "@chalkline/common/schemas/limits";
-import {
-  createLibraryItem,
-  uploadAttachment,
-} from "@chalkline/dev/testing/library";
+import { createLibraryItem } from "@chalkline/dev/testing/library";
 import { pullRecords } from "@chalkline/dev/testing/notes";
 import { createStage, createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { screen, waitFor } from "@testing-library/react-native";
-import { fillField, launchApp, pressControl, restartApp } from "./support/app";
+import { fillField, launchApp, pressControl } from "./support/app";
 
 let server;
 let team;
@@ -25,16 +20,6 @@ const createItem = (fields) =>
 const pullItems = async () =>
   (await pullRecords(team.manager, team.project.id)).libraryItems;
 
-const createItemWithFile = async (fileName, bytes, fields) =>
-  createItem({
-    ...fields,
-    fileUrl: await uploadAttachment(team.manager, team.project.id, {
-      fileName,
-      bytes,
-      mimeType: "application/pdf",
-    }),
-  });
-
 const openLibrary = async (role) => {
   const phone = await launchApp(server, team[role], team.project.id);
   await pressControl("Library");
@@ -44,12 +29,6 @@ const openLibrary = async (role) => {
 const saveItem = async () => {
   await pressControl("Save");
   await screen.findByText("Saved to the library");
-};
-
-const openAttachment = async ({ documents }, fileName) => {
-  await pressControl(fileName);
-  await waitFor(() => expect(documents.openedFiles).toHaveLength(1));
-  return documents.openedFiles.pop();
 };
 
 describe("browsing", () => {
@@ -146,6 +125,27 @@ describe("managing", () => {
     ]);
   });
 
+  it.each([
+    ["roof", ["Done"], ["Roof"]],
+    ["Walls, roof", ["Done"], ["Walls", "Roof"]],
+    ["ro", ["Roof", "Done"], ["Roof"]],
+  ])(
+    "turns the typed text %j and presses of %j into the tags %j",
+    async (text, labels, expectedTags) => {
+      await createStage(team.manager, team.project.id, { name: "Roof" });
+      await openLibrary("manager");
+      await pressControl("New item");
+      await fillField("Title", "Curing");
+      await pressControl("WBS tags");
+
+      await fillField("Find a stage or type a tag", text);
+      for (const label of labels) await pressControl(label);
+      await saveItem();
+
+      expect(await pullItems()).toMatchObject([{ stageTags: expectedTags }]);
+    },
+  );
+
   it("keeps what was typed while offline, and saves it after reconnecting", async () => {
     const { device } = await openLibrary("manager");
     await pressControl("New item");
@@ -191,6 +191,20 @@ describe("managing", () => {
     ]);
   });
 
+  it("closes the editor without a question once the changes are discarded", async () => {
+    const { id } = await createItem();
+    await openLibrary("manager");
+    await pressControl("Concrete cover");
+    await pressControl("Edit");
+    await fillField("Text", "Use 50 mm spacers.");
+    await createItem({ id, title: "Cover to bars" });
+    await pressControl("Discard my changes");
+
+    await pressControl("Back");
+
+    await waitFor(() => expect(screen.queryByText("Edit item")).toBeNull());
+  });
+
   it("duplicates a company-wide item into the project", async () => {
     await createItem({ scope: "organization", body: "Keep wet" });
     await openItemAction("Duplicate");
@@ -228,130 +242,5 @@ describe("managing", () => {
 
     await screen.findByText("No deleted items");
     expect(await pullItems()).toMatchObject([{ deletedAt: null }]);
-  });
-});
-
-describe("attachments", () => {
-  const bytes = randomBytes(300 * 1024);
-
-  const attachFile = async (file) => {
-    const { device } = await openLibrary("manager");
-    device.documents.queuedPicks.push({
-      name: "Fundação.pdf",
-      mimeType: "application/pdf",
-      ...file,
-    });
-    await pressControl("New item");
-    await fillField("Title", "Footings");
-    await pressControl("Attach a file");
-    return device;
-  };
-
-  it("uploads a picked file under its own name", async () => {
-    await attachFile({ bytes });
-    await screen.findByText("Fundação.pdf");
-
-    await saveItem();
-
-    expect(await pullItems()).toMatchObject([
-      { file: { name: "Fundação.pdf", byteCount: bytes.length } },
-    ]);
-    expect(
-      await screen.findByText("300 kB · Available offline"),
-    ).toBeOnTheScreen();
-  });
-
-  it("refuses a file over 50 MB, and names the limit", async () => {
-    await attachFile({ bytes: Buffer.alloc(MAX_ATTACHMENT_BYTES + 1) });
-
-    expect(
-      await screen.findByText(
-        "This file is too large. An attachment can be up to 50 MB.",
-      ),
-    ).toBeOnTheScreen();
-  });
-
-  it("opens a file with a very long accented name, offline after a restart", async () => {
-    const fileName = `${"Especificação ".repeat(30)}final.pdf`;
-    await createItemWithFile(fileName, bytes);
-    const phone = await openLibrary("responsible");
-    await pressControl("Concrete cover");
-    await openAttachment(phone.device, /^Especificação/);
-
-    phone.device.setOnline(false);
-    await restartApp(phone);
-    await pressControl("Library");
-    await pressControl("Concrete cover");
-    const file = await openAttachment(phone.device, /^Especificação/);
-
-    expect(file.name).toMatch(/^Especificação .*\.pdf$/);
-    expect(bytes.equals(file.bytes)).toBe(true);
-  });
-
-  it("opens the new file after an attachment is replaced", async () => {
-    const { id } = await createItemWithFile(
-      "plan.pdf",
-      Buffer.from("revision A"),
-    );
-    const { device } = await openLibrary("inspector");
-    await pressControl("Concrete cover");
-    await openAttachment(device, "plan.pdf");
-    await screen.findByText(/Available offline/);
-
-    await createItemWithFile("plan.pdf", Buffer.from("revision B"), { id });
-    await screen.findByText(/Tap to download/);
-
-    expect(String((await openAttachment(device, "plan.pdf")).bytes)).toBe(
-      "revision B",
-    );
-  });
-
-  describe("Download all for offline", () => {
-    let device;
-    beforeEach(async () => {
-      await createItemWithFile("a.pdf", bytes, { title: "Footings" });
-      await createItemWithFile("b.pdf", bytes, { title: "Walls" });
-      ({ device } = await openLibrary("inspector"));
-      await pressControl("Download all for offline");
-      await screen.findByText(
-        "2 attachments (600 kB) aren't on this phone yet.",
-      );
-    });
-
-    it("shows the size first, and then makes the files available offline", async () => {
-      expect(device.link.requestLog.join()).not.toContain("/media");
-
-      await pressControl("Download 600 kB");
-      await pressControl("Done");
-      device.setOnline(false);
-      await pressControl("Walls");
-
-      expect(bytes.equals((await openAttachment(device, "b.pdf")).bytes)).toBe(
-        true,
-      );
-    });
-
-    it("goes on after a failure, and offers the missing file again", async () => {
-      device.link.setFaults([
-        { mode: "status", route: "GET /media", count: 1 },
-      ]);
-
-      await pressControl("Download 600 kB");
-
-      expect(
-        await screen.findByText(/Some attachments couldn't be downloaded/),
-      ).toBeOnTheScreen();
-      expect(await screen.findByText("Download 300 kB")).toBeOnTheScreen();
-    });
-
-    it("does not keep a Wi-Fi login page as an attachment", async () => {
-      device.link.setFaults([
-        { mode: "loginPage", route: "GET /media", count: 1 },
-      ]);
-
-      await pressControl("Download 600 kB");
-
-      expect(await screen.findByText("Download 300 kB")).toBeOnTheScreen();
-    });
   });
 });

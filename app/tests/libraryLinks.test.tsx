@@ -125,6 +125,16 @@ it("narrows the picker to one kind", async () => {
   );
 });
 
+it("names the kind that the picker has no items of", async () => {
+  await launchAs("inspector");
+  await pressControl("New note");
+  await pressControl("Link library item");
+
+  await pressControl("References");
+
+  expect(await screen.findByText("No references yet")).toBeOnTheScreen();
+});
+
 it("links a standard's clause to one photo, and shows it under that photo", async () => {
   await launchAs("inspector");
   await pressControl("New note");

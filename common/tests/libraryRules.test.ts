@@ -7,7 +7,7 @@ import { findEditConflict, getItemValues } from "../src/library/itemForm";
 import { suggestItems } from "../src/library/suggestions";
 import { linkLibraryItem } from "../src/library/templates";
 import { createRecordIndex } from "../src/records/recordIndex";
-import { createTagMatcher } from "../src/rules/stageTags";
+import { createTagMatcher, parseTags } from "../src/rules/stageTags";
 import { noteInputSchema } from "../src/schemas/operations";
 import { getTranslator } from "../src/translations/i18n";
 
@@ -29,6 +29,16 @@ describe("WBS tags", () => {
   ])("matches %s against %s: %s", (tag, name, isMatch) => {
     expect(createTagMatcher([{ stageTags: [tag] }])([name])).toHaveLength(
       isMatch ? 1 : 0,
+    );
+  });
+
+  it.each([
+    ["Walls, roof; Slab,", ["Walls", "Roof", "Slab"]],
+    ["balconies,  level 2", ["Balconies, level 2"]],
+    [" ", []],
+  ])("parses the typed text %j as %j", (text, expectedTags) => {
+    expect(parseTags(text, ["Roof", "Balconies, level 2"])).toEqual(
+      expectedTags,
     );
   });
 
@@ -214,6 +224,7 @@ describe("formats", () => {
   it.each([
     ["Fundação 裂缝.pdf", "Fundação 裂缝.pdf"],
     ["../a/b: #4 50%?.pdf", "a b 4 50.pdf"],
+    ["Spec [Rev C] m^2.pdf", "Spec Rev C m 2.pdf"],
     ["..", "file"],
     [`${"ñ".repeat(300)}.docx`, `${"ñ".repeat(97)}.docx`],
   ])("sanitizes file name %#", (fileName, expectedName) => {

@@ -49,6 +49,33 @@ it("highlights a misspelled search word, and shows markup in an item as text", a
   expect(await findSeriousViolations(page)).toEqual([]);
 });
 
+describe("a long text", () => {
+  let page;
+  beforeEach(async () => {
+    await createLibraryItem(team.manager, team.project.id, {
+      id: standard.id,
+      body: `Foreword. ${"Fill the joints. ".repeat(300)}Brush off efflorescence.`,
+    });
+    page = await openLibrary("inspector", `/${standard.id}`);
+    await page.getByRole("searchbox").fill("efflorescence");
+    await page.locator("article mark").waitFor();
+  });
+
+  it("starts at the search's match", async () => {
+    expect(await page.locator("article .user-text").textContent()).toBe(
+      "…joints. Brush off efflorescence.",
+    );
+  });
+
+  it("expands to its full length", async () => {
+    await clickButton(page, "Show the full text");
+
+    expect(await page.getByRole("article").textContent()).toContain(
+      "Foreword.",
+    );
+  });
+});
+
 it("shows an inspector no editing controls, even at the editor's URL", async () => {
   const page = await openLibrary("inspector", `/${standard.id}?action=edit`);
   await page.getByRole("article").waitFor();
@@ -56,7 +83,7 @@ it("shows an inspector no editing controls, even at the editor's URL", async () 
   expect(await page.getByText(/^(New item|Edit|Delete|Save)$/).count()).toBe(0);
 });
 
-it("adds a template with a tag, a severity and a standard", async () => {
+it("adds a template with tags, a severity and a standard", async () => {
   const page = await openLibrary("manager");
   await page.getByRole("link", { name: "New item" }).click();
   await page.getByLabel("Title").fill("Crack in masonry");
@@ -66,7 +93,7 @@ it("adds a template with a tag, a severity and a standard", async () => {
     .getByLabel("Standards it attaches")
     .selectOption("EN 1996-2 Execution of walls");
   expect(await findSeriousViolations(page)).toEqual([]);
-  await page.getByLabel("WBS tags").fill("Masonry");
+  await page.getByLabel("WBS tags").fill("Masonry, Facade");
 
   await saveItem(page);
 
@@ -74,7 +101,7 @@ it("adds a template with a tag, a severity and a standard", async () => {
     expect.objectContaining({
       kind: "template",
       title: "Crack in masonry",
-      stageTags: ["Masonry"],
+      stageTags: ["Masonry", "Facade"],
       defaultSeverity: "serious",
       standardIds: [standard.id],
     }),
@@ -83,13 +110,11 @@ it("adds a template with a tag, a severity and a standard", async () => {
 
 it("downloads an attached HTML file intact instead of opening it", async () => {
   const page = await openLibrary("manager", `/${standard.id}?action=edit`);
-  await page
-    .getByLabel("Attachment")
-    .setInputFiles({
-      name: "Fundação.html",
-      mimeType: "text/html",
-      buffer: Buffer.from("<h1>Plan</h1>"),
-    });
+  await page.getByLabel("Attachment").setInputFiles({
+    name: "Fundação.html",
+    mimeType: "text/html",
+    buffer: Buffer.from("<h1>Plan</h1>"),
+  });
   await saveItem(page);
 
   const [download] = await Promise.all([

@@ -86,3 +86,20 @@ export const deduplicateTags = (tags: Iterable<string>): string[] => {
   }
   return [...tagsByKey.values()];
 };
+
+/**
+ * Splits typed `text` into tags at commas and semicolons, unless all of it is
+ * one of `knownTags`. A known tag keeps its known spelling.
+ */
+export const parseTags = (
+  text: string,
+  knownTags: readonly string[],
+): string[] => {
+  const knownTagsByKey = new Map(knownTags.map((tag) => [getTagKey(tag), tag]));
+  const tags = knownTagsByKey.has(getTagKey(text))
+    ? [text]
+    : text.split(/[,;]/);
+  return deduplicateTags(
+    tags.map((tag) => knownTagsByKey.get(getTagKey(tag)) ?? tag),
+  );
+};

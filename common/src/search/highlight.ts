@@ -3,6 +3,7 @@ import { normalizeText } from "./normalizeText";
 import type { LibrarySearchResult } from "./searchLibrary";
 import { splitWords, WORD_PATTERN } from "./splitWords";
 
+const SHORTENED_BODY_LENGTH = 1_500;
 const EXCERPT_LENGTH = 85;
 const LEADING_WORD_COUNT = 3;
 
@@ -52,7 +53,7 @@ const findExcerptOffset = (
 export const shortenBody = (
   item: LibraryItem,
   { matchedWords, findMatchingPassage }: LibrarySearchResult,
-  maxLength: number,
+  maxLength = SHORTENED_BODY_LENGTH,
 ): string => {
   const { body } = item;
   if (body.length <= maxLength) return body;

@@ -97,6 +97,7 @@ export const library = {
     hint: "The library's text is always available offline.",
     start: "Download {{size}}",
     stop: "Stop",
+    offline: "You're offline. Connect to download.",
     complete: "The whole library is on this phone.",
     incomplete:
       "Some attachments couldn't be downloaded. Check your connection and free space, then try again.",

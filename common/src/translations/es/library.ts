@@ -95,6 +95,7 @@ export const library: typeof english.library = {
     hint: "Los textos de la biblioteca siempre están disponibles sin conexión.",
     start: "Descargar {{size}}",
     stop: "Detener",
+    offline: "No tienes conexión. Conéctate para descargar.",
     complete: "Toda la biblioteca está en este teléfono.",
     incomplete:
       "No se pudieron descargar algunos adjuntos. Revisa la conexión y el espacio libre, y vuelve a intentarlo.",

@@ -7,18 +7,21 @@ import {
 import { formatNoteLabel } from "@chalkline/common/format/notes";
 import { listStandards } from "@chalkline/common/library/templates";
 import { canManageProject } from "@chalkline/common/rules/permissions";
+import type { LibraryItem } from "@chalkline/common/schemas/records/library";
 import { filterNotes } from "@chalkline/common/search/filterNotes";
+import { shortenBody } from "@chalkline/common/search/highlight";
+import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { Notice } from "@web/components/Notice";
 import { useProject } from "@web/context/ProjectContext";
 import { useUrlFilter } from "@web/filters/useUrlFilter";
 import { Paperclip, X } from "lucide-react";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router-dom";
 import { useLanguage } from "@web/services/language";
 import { HighlightedText } from "./HighlightedText";
 import { ItemActions } from "./ItemActions";
-import { ItemLabels, type ItemProps } from "./ItemLabels";
+import { ItemLabels } from "./ItemLabels";
 
 const MAX_LISTED_NOTES = 5;
 
@@ -57,7 +60,40 @@ const CitingNotes = ({
   );
 };
 
-export const ItemDetail = ({ item, matchedWords }: ItemProps): ReactNode => {
+interface ItemDetailProps {
+  item: LibraryItem;
+  search: LibrarySearchResult;
+}
+
+/** A long text starts shortened around its first match. */
+const ItemText = ({ item, search }: ItemDetailProps): ReactNode => {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleText = isExpanded ? item.body : shortenBody(item, search);
+  return (
+    <section>
+      <p className="user-text">
+        <HighlightedText
+          text={visibleText}
+          matchedWords={search.matchedWords}
+        />
+      </p>
+      {visibleText !== item.body && (
+        <button
+          type="button"
+          className="button"
+          onClick={() => {
+            setIsExpanded(true);
+          }}
+        >
+          {t("library.detail.showFullText")}
+        </button>
+      )}
+    </section>
+  );
+};
+
+export const ItemDetail = ({ item, search }: ItemDetailProps): ReactNode => {
   const { t } = useTranslation();
   const language = useLanguage();
   const { records, actor, timeZone, basePath } = useProject();
@@ -91,9 +127,9 @@ export const ItemDetail = ({ item, matchedWords }: ItemProps): ReactNode => {
         message={item.deletedAt && t("library.deletion.notice")}
       />
       {canManageProject(actor) && <ItemActions item={item} />}
-      <ItemLabels item={item} matchedWords={matchedWords} />
+      <ItemLabels item={item} matchedWords={search.matchedWords} />
       {item.file && item.fileUrl && (
-        <p className="row">
+        <p className="library-attachment">
           <Paperclip />
           <a href={item.fileUrl} download>
             {item.file.name}
@@ -103,11 +139,7 @@ export const ItemDetail = ({ item, matchedWords }: ItemProps): ReactNode => {
           </span>
         </p>
       )}
-      {item.body && (
-        <p className="user-text">
-          <HighlightedText text={item.body} matchedWords={matchedWords} />
-        </p>
-      )}
+      {item.body && <ItemText item={item} search={search} />}
       {standards.length > 0 && (
         <section>
           <h3>{t("library.fields.standardIds")}</h3>

@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HighlightedText } from "./HighlightedText";
 
-export interface ItemProps {
+interface ItemProps {
   item: LibraryItem;
   matchedWords: ReadonlySet<string>;
 }

@@ -4,9 +4,9 @@ import { getExcerpt } from "@chalkline/common/search/highlight";
 import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { useProject } from "@web/context/ProjectContext";
 import { Paperclip } from "lucide-react";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { NavLink } from "react-router-dom";
+import { NavLink, useParams } from "react-router-dom";
 import { HighlightedText } from "./HighlightedText";
 import { ItemLabels } from "./ItemLabels";
 
@@ -24,6 +24,12 @@ export const ItemList = ({
   const { basePath } = useProject();
   const { matchedWords } = search;
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const { itemId: openItemId } = useParams();
+  const openRowRef = useRef<HTMLLIElement>(null);
+  // The rows get taller when the pane opens beside them.
+  useEffect(() => {
+    openRowRef.current?.scrollIntoView({ block: "nearest" });
+  }, [openItemId]);
   const renderText = (text: string): ReactNode => (
     <HighlightedText text={text} matchedWords={matchedWords} />
   );
@@ -31,7 +37,7 @@ export const ItemList = ({
     <div className="card library-list">
       <ul>
         {items.slice(0, rowCount).map((item) => (
-          <li key={item.id}>
+          <li key={item.id} ref={item.id === openItemId ? openRowRef : null}>
             <NavLink to={`${basePath}/library/${item.id}`}>
               <div>
                 <p className="library-code">{renderText(formatCode(item))}</p>

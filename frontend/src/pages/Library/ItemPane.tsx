@@ -5,6 +5,7 @@ import {
 } from "@chalkline/common/library/itemForm";
 import { canManageProject } from "@chalkline/common/rules/permissions";
 import type { LibraryKind } from "@chalkline/common/schemas/records/library";
+import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary";
 import { EmptyState } from "@web/components/EmptyState";
 import { useProject } from "@web/context/ProjectContext";
 import { SearchX } from "lucide-react";
@@ -17,10 +18,10 @@ import { ItemEditor } from "./ItemEditor";
 /** Shows the item that the URL names, or the editor for its `action`: new, edit or duplicate. */
 export const ItemPane = ({
   newItemKind,
-  matchedWords,
+  search,
 }: {
   newItemKind: LibraryKind;
-  matchedWords: ReadonlySet<string>;
+  search: LibrarySearchResult;
 }): ReactNode => {
   const { t } = useTranslation();
   const { itemId } = useParams();
@@ -51,5 +52,5 @@ export const ItemPane = ({
     );
   if (action === "duplicate")
     return <ItemEditor key={key} initialValues={createCopyValues(item, t)} />;
-  return <ItemDetail key={key} item={item} matchedWords={matchedWords} />;
+  return <ItemDetail key={key} item={item} search={search} />;
 };

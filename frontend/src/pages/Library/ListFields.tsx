@@ -1,7 +1,10 @@
 import { formatCitation } from "@chalkline/common/format/library";
 import { suggestTags } from "@chalkline/common/library/suggestions";
-import { listStandards } from "@chalkline/common/library/templates";
-import { deduplicateTags } from "@chalkline/common/rules/stageTags";
+import {
+  isAttachable,
+  listStandards,
+} from "@chalkline/common/library/templates";
+import { deduplicateTags, parseTags } from "@chalkline/common/rules/stageTags";
 import { MAX_STAGE_NAME_LENGTH } from "@chalkline/common/schemas/limits";
 import { toggleValue } from "@chalkline/common/search/toggleValue";
 import { Field } from "@web/components/Field";
@@ -16,7 +19,7 @@ interface ListFieldProps {
   onChange: (values: string[]) => void;
 }
 
-/** Typed text becomes a tag on Enter, and when the focus leaves the input. */
+/** Typed text becomes tags on Enter, and when the focus leaves the input. */
 export const TagsField = ({
   values,
   error,
@@ -30,8 +33,9 @@ export const TagsField = ({
     () => suggestTags(records.getAll("stages"), records.getAll("libraryItems")),
     [records],
   );
-  const addTypedTag = (): void => {
-    if (text !== "") onChange(deduplicateTags([...values, text]));
+  const addTypedTags = (): void => {
+    if (text !== "")
+      onChange(deduplicateTags([...values, ...parseTags(text, suggestions)]));
     setText("");
   };
 
@@ -62,11 +66,11 @@ export const TagsField = ({
             onChange={({ target }) => {
               setText(target.value);
             }}
-            onBlur={addTypedTag}
+            onBlur={addTypedTags}
             onKeyDown={(event) => {
               if (event.key !== "Enter") return;
               event.preventDefault();
-              addTypedTag();
+              addTypedTags();
             }}
           />
           <datalist id={listId}>
@@ -93,7 +97,7 @@ export const StandardsField = ({
   const options = useMemo(
     () =>
       items
-        .filter(({ id, kind }) => kind !== "template" && !values.includes(id))
+        .filter((item) => isAttachable(item) && !values.includes(item.id))
         .map((item) => ({ id: item.id, label: formatCitation(item) }))
         .sort((a, b) => a.label.localeCompare(b.label))
         .map(({ id, label }) => (

@@ -86,6 +86,13 @@
 .library-pane select {
   width: 100%;
 }
+.library-attachment {
+  display: grid;
+  grid-template-columns: auto auto max-content;
+  align-items: center;
+  justify-content: start;
+  gap: 8px;
+}
 .library-field-row {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
@@ -128,6 +135,7 @@
 }
 
 @media (width < 1100px) {
+  .library-toolbar:has(+ .library .library-pane),
   .library:has(.library-pane) > :not(.library-pane) {
     display: none;
   }

@@ -133,10 +133,7 @@ export const LibraryPage = (): ReactNode => {
         ) : (
           renderEmptyState()
         )}
-        <ItemPane
-          newItemKind={visibleKind}
-          matchedWords={search.matchedWords}
-        />
+        <ItemPane newItemKind={visibleKind} search={search} />
       </div>
     </Page>
   );

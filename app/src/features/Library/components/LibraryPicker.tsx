@@ -83,15 +83,16 @@ const PickerList = ({
       </TouchableRipple>
     );
 
+  // The library may have items of the kinds that are not listed.
+  const emptyKind =
+    chosenKind ?? (kinds.includes("template") ? null : "standard");
   const emptyState = query ? (
     <EmptyState icon="book-search-outline" title={t("common.noResults")} />
   ) : (
     <EmptyState
       icon="bookshelf"
       title={t(
-        kinds.includes("template")
-          ? "library.list.empty"
-          : "library.list.emptyTab.standard",
+        emptyKind ? `library.list.emptyTab.${emptyKind}` : "library.list.empty",
       )}
       message={t("library.list.emptyHint")}
     />

@@ -12,6 +12,7 @@ import {
   type ItemFormValues,
 } from "@chalkline/common/library/itemForm";
 import { libraryItemInputSchema } from "@chalkline/common/schemas/library";
+import isEqual from "fast-deep-equal";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
@@ -56,7 +57,7 @@ export const ItemEditorScreen = ({
   });
   // Leaving during an upload would lose the form, so the question stays until it ends.
   useDiscardGuard({
-    isDirty: form.isDirty,
+    isDirty: !isEqual(form.values, baseValues),
     isSubmitting: form.isSubmitting && progress === null,
   });
 

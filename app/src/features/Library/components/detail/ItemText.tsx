@@ -7,8 +7,6 @@ import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HighlightedText } from "../HighlightedText";
 
-const SHORTENED_LENGTH = 1_500;
-
 /** A long text starts shortened around its first match, so that what follows it stays in reach. */
 export const ItemText = memo(function ItemText({
   item,
@@ -20,9 +18,7 @@ export const ItemText = memo(function ItemText({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (item.body === "") return null;
-  const visibleText = isExpanded
-    ? item.body
-    : shortenBody(item, search, SHORTENED_LENGTH);
+  const visibleText = isExpanded ? item.body : shortenBody(item, search);
   return (
     <Card>
       {/* One view per paragraph: iOS draws nothing for a very tall text view. */}

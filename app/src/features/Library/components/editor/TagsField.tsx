@@ -7,7 +7,11 @@ import { useOverlayStyles } from "@app/components/styles/useOverlayStyles";
 import { useCollection } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { suggestTags } from "@chalkline/common/library/suggestions";
-import { deduplicateTags, getTagKey } from "@chalkline/common/rules/stageTags";
+import {
+  deduplicateTags,
+  getTagKey,
+  parseTags,
+} from "@chalkline/common/rules/stageTags";
 import { toggleValue } from "@chalkline/common/search/toggleValue";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,11 +44,11 @@ const TagSheet = ({
   const isNewTag =
     queryKey !== "" && !matchingTags.some((tag) => getTagKey(tag) === queryKey);
 
-  const addTypedTag = (): void => {
-    const tag = query.trim();
-    setOfferedTags([tag, ...offeredTags]);
+  const addTypedTags = (): void => {
+    const tags = parseTags(query, offeredTags);
+    setOfferedTags(deduplicateTags([...tags, ...offeredTags]));
     setQuery("");
-    onChange([...value, tag]);
+    onChange(deduplicateTags([...value, ...tags]));
   };
 
   return (
@@ -56,7 +60,7 @@ const TagSheet = ({
         <Button
           label={t("common.done")}
           onPress={() => {
-            if (isNewTag && matchingTags.length === 0) addTypedTag();
+            addTypedTags();
             onClose();
           }}
         />
@@ -73,7 +77,7 @@ const TagSheet = ({
         <ListRow
           icon="plus"
           title={t("library.editor.addTag", { tag: query.trim() })}
-          onPress={addTypedTag}
+          onPress={addTypedTags}
         />
       )}
       {!isNewTag && offeredTags.length === 0 && (
@@ -88,6 +92,8 @@ const TagSheet = ({
             title={tag}
             isSelected={value.includes(tag)}
             onPress={() => {
+              // Otherwise, Done would add the search text as another tag.
+              setQuery("");
               onChange(toggleValue(value, tag));
             }}
           />

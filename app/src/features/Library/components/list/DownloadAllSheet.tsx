@@ -1,9 +1,10 @@
 import { Button } from "@app/components/Button";
+import { Notice } from "@app/components/Notice";
 import { Sheet } from "@app/components/Sheet";
 import { showToast } from "@app/components/Toast";
 import { useProject } from "@app/context/ProjectContext";
 import { useAction } from "@app/hooks/useAction";
-import { useCollection } from "@app/hooks/useReplica";
+import { useCollection, useIsOnline } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { formatFileSize } from "@chalkline/common/format/library";
 import { useMemo, type ReactNode } from "react";
@@ -26,6 +27,7 @@ export const DownloadAllSheet = ({
   const { t } = useTranslation();
   const shared = useSharedStyles();
   const { project } = useProject();
+  const isOnline = useIsOnline();
   const items = useCollection("libraryItems");
   const { store, downloadAll, stopDownloads } = useAttachmentStore();
   const progress = useStore(store, (state) => state.batchProgress);
@@ -94,6 +96,9 @@ export const DownloadAllSheet = ({
         <Text variant="bodyMedium" style={shared.mutedText}>
           {t("library.downloads.hint")}
         </Text>
+      )}
+      {count > 0 && !isOnline && (
+        <Notice tone="warning" message={t("library.downloads.offline")} />
       )}
     </Sheet>
   );
