@@ -6,16 +6,11 @@ import {
 } from "@chalkline/dev/testing/notes";
 import { createStage, createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
-import { waitUntil } from "@chalkline/dev/testing/waitUntil";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import sharp from "sharp";
-import {
-  fillField,
-  launchApp,
-  pressControl,
-  restartApp,
-  waitForSync,
-} from "./support/app";
+import { fillField, launchApp, pressControl } from "./support/app";
+import { openNewNote, saveAndPull, takePhoto } from "./support/noteEditor";
 
 let server;
 let team;
@@ -26,26 +21,6 @@ beforeEach(async () => {
   team = await createTeam(server);
 });
 afterAll(() => server.stop());
-
-const openNewNote = async () => {
-  const phone = await launchApp(server, team.inspector, team.project.id);
-  await pressControl("New note");
-  await fillField("Title", "Crack in beam");
-  return phone;
-};
-
-const takePhoto = async () => {
-  await pressControl("Camera");
-  await screen.findByLabelText("Photo 1");
-  await waitFor(() => expect(screen.getByLabelText("Save")).toBeEnabled());
-};
-
-const saveAndPull = async (phone) => {
-  await pressControl("Save");
-  await waitFor(() => expect(screen.queryByLabelText("Title")).toBeNull());
-  await waitForSync(phone);
-  return pullRecords(team.manager, team.project.id);
-};
 
 const drawShape = async (start, end) => {
   const canvas = await screen.findByLabelText("Photo. Drag to draw.");
@@ -63,7 +38,7 @@ describe("fields", () => {
       code: "2",
       name: "Structure",
     });
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     await fillField("Description", "0.4 mm wide");
     await fillField("Location", " Level 2 ");
     await pressControl("Serious");
@@ -72,7 +47,7 @@ describe("fields", () => {
     await pressControl("Assignee");
     await pressControl("Rosa Responsible");
 
-    const { notes } = await saveAndPull(phone);
+    const { notes } = await saveAndPull(phone, team);
 
     expect(notes).toMatchObject([
       {
@@ -87,7 +62,7 @@ describe("fields", () => {
   });
 
   it("names the limit of a title that is too long, and keeps the text", async () => {
-    await openNewNote();
+    await openNewNote(server, team);
     await fillField("Title", "x".repeat(141));
 
     await pressControl("Save");
@@ -96,6 +71,26 @@ describe("fields", () => {
       await screen.findByText("Use at most 140 characters"),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("x".repeat(141));
+  });
+
+  it("focuses the title when Save finds it empty", async () => {
+    await openNewNote(server, team);
+    await fillField("Title", " ");
+    const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+
+    await pressControl("Save");
+
+    expect(
+      focus.mock.contexts.map(({ props }) => props.accessibilityLabel),
+    ).toEqual(["Title"]);
+  });
+
+  it("joins the lines of a pasted title", async () => {
+    await openNewNote(server, team);
+
+    await fillField("Title", "Crack\r\nin beam");
+
+    expect(screen.getByLabelText("Title").props.value).toBe("Crack in beam");
   });
 
   it("finds a sub-stage by its parent's name, without accents", async () => {
@@ -112,7 +107,7 @@ describe("fields", () => {
       code: "2",
       name: "Cubierta",
     });
-    await openNewNote();
+    await openNewNote(server, team);
     await pressControl("Stage");
 
     await fillField("Search", "cimentacion");
@@ -123,7 +118,7 @@ describe("fields", () => {
 
   it("fills the location from a recent one", async () => {
     await createNote(team.manager, team.project.id, { location: "Lift pit" });
-    await openNewNote();
+    await openNewNote(server, team);
 
     await pressControl("Lift pit");
 
@@ -133,7 +128,7 @@ describe("fields", () => {
 
 describe("saving", () => {
   it("field case 2: saves one note when Save is tapped twice", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     await takePhoto();
     const write = Promise.withResolvers();
     const { setItem } = phone.device.storage;
@@ -157,7 +152,7 @@ describe("saving", () => {
       code: "2",
       name: "Structure",
     });
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     await fillField("Location", "Level 2");
     await fillField("Description", "Only on the first note");
     for (const name of [
@@ -171,7 +166,7 @@ describe("saving", () => {
     await screen.findByLabelText("Photo 1");
     await fillField("Title", "Second defect");
 
-    const { notes } = await saveAndPull(phone);
+    const { notes } = await saveAndPull(phone, team);
 
     expect(notes.find(({ noteNumber }) => noteNumber === 2)).toMatchObject({
       title: "Second defect",
@@ -183,7 +178,7 @@ describe("saving", () => {
   });
 
   it("field case 16: stays open with its content and says why when the disk is full", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     await takePhoto();
     phone.device.storage.isFull = true;
 
@@ -195,50 +190,9 @@ describe("saving", () => {
   });
 });
 
-describe("drafts", () => {
-  it("lists a draft after the app is killed, and saves it with its photo", async () => {
-    const phone = await openNewNote();
-    await takePhoto();
-
-    await restartApp(phone);
-    await pressControl("Draft");
-    const { notes, notePhotos } = await saveAndPull(phone);
-
-    expect(notes).toMatchObject([{ title: "Crack in beam" }]);
-    expect(notePhotos).toMatchObject([{ remoteUrl: expect.any(String) }]);
-  });
-
-  it("field case 12: restores the draft and the photo when the app is killed behind the camera", async () => {
-    const phone = await openNewNote();
-    const { camera } = phone.device;
-    camera.queuedResults.push("neverReturns");
-    await pressControl("Camera");
-    await waitUntil(() => camera.openCount === 1);
-    camera.interruptedImages.push(await createJpeg());
-
-    await restartApp(phone);
-
-    expect(await screen.findByLabelText("Photo 1")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Crack in beam");
-  });
-
-  it("deletes a discarded draft's photo file", async () => {
-    const phone = await openNewNote();
-    await takePhoto();
-
-    await pressControl("Discard draft");
-    await pressControl("Discard");
-
-    await screen.findByText("No notes yet — tap + to record one");
-    expect(
-      await phone.device.files.listFiles(`pending/${team.inspector.id}`),
-    ).toEqual([]);
-  });
-});
-
 describe("photos", () => {
   it("offers Settings when the camera permission is denied", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     phone.device.camera.queuedResults.push("denied");
 
     await pressControl("Camera");
@@ -248,18 +202,18 @@ describe("photos", () => {
   });
 
   it("saves a note without a photo after the permission was denied", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     phone.device.camera.queuedResults.push("denied");
     await pressControl("Camera");
     await screen.findByText(/isn't allowed to use the camera/);
 
-    const { notes } = await saveAndPull(phone);
+    const { notes } = await saveAndPull(phone, team);
 
     expect(notes).toHaveLength(1);
   });
 
   it("field case 14: uploads photos upright, at most 1600 px long and never enlarged", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     const rotatedPortrait = await sharp(await createJpeg(2400, 1800))
       .withMetadata({ orientation: 6 })
       .toBuffer();
@@ -271,7 +225,7 @@ describe("photos", () => {
     await pressControl("Gallery");
     await screen.findByLabelText("Photo 3");
 
-    const { notePhotos } = await saveAndPull(phone);
+    const { notePhotos } = await saveAndPull(phone, team);
 
     const sizes = await Promise.all(
       notePhotos.map(async ({ remoteUrl }) => {
@@ -288,8 +242,21 @@ describe("photos", () => {
     expect(sizes.sort()).toEqual(["1200x1600", "1600x1200", "900x600"]);
   });
 
+  it("adds the photos picked after a damaged one", async () => {
+    const phone = await openNewNote(server, team);
+    phone.device.camera.queuedResults.push([
+      Buffer.from("not an image"),
+      await createJpeg(),
+    ]);
+
+    await pressControl("Gallery");
+
+    await screen.findByText(/Couldn't add the photo/);
+    expect(screen.getByLabelText("Photo 1")).toBeOnTheScreen();
+  });
+
   it("disables the camera at ten photos", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     phone.device.camera.queuedResults.push(
       Array(10).fill(await createJpeg(40, 30)),
     );
@@ -301,7 +268,7 @@ describe("photos", () => {
   });
 
   it("stores markup as shapes, without the one that was undone", async () => {
-    const phone = await openNewNote();
+    const phone = await openNewNote(server, team);
     await takePhoto();
     await pressControl("Photo 1");
     await drawShape([10, 10], [200, 200]);
@@ -312,7 +279,7 @@ describe("photos", () => {
     await pressControl("Undo");
     await pressControl("Done");
 
-    const { notePhotos } = await saveAndPull(phone);
+    const { notePhotos } = await saveAndPull(phone, team);
 
     expect(notePhotos[0].annotations.map(({ type }) => type)).toEqual([
       "arrow",
@@ -331,7 +298,7 @@ describe("photos", () => {
     await fillField("Caption", "North face");
     await pressControl("Done");
 
-    const { notePhotos } = await saveAndPull(phone);
+    const { notePhotos } = await saveAndPull(phone, team);
 
     expect(notePhotos).toMatchObject([{ caption: "North face" }]);
     expect(phone.device.link.requestLog).not.toContain("POST /media");

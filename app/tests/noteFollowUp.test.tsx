@@ -8,7 +8,14 @@ import { createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { fillField, launchApp, pressControl, waitForSync } from "./support/app";
+import {
+  fillField,
+  launchApp,
+  pressControl,
+  renderApp,
+  startPhone,
+  waitForSync,
+} from "./support/app";
 
 let server;
 let team;
@@ -31,11 +38,17 @@ const openNote = async (user) => {
   return phone;
 };
 
-const changeStatus = (from, to) =>
-  applyOperations(team.responsible, team.project.id, [
+const changeStatus = (from, to, comment?, user = team.responsible) =>
+  applyOperations(user, team.project.id, [
     {
       type: "note.changeStatus",
-      payload: { noteId: note.id, from, to, at: new Date().toISOString() },
+      payload: {
+        noteId: note.id,
+        from,
+        to,
+        comment,
+        at: new Date().toISOString(),
+      },
     },
   ]);
 
@@ -124,6 +137,29 @@ describe("status transitions", () => {
     expect(
       statusChanges.filter(({ from }) => from === "resolved"),
     ).toMatchObject([{ to: "open", comment: "Still damp" }]);
+  });
+
+  it("heads a reopened note with the reason, also once work has restarted", async () => {
+    await resolveNote();
+    await changeStatus("resolved", "open", "Still damp", team.inspector);
+    await changeStatus("open", "in_progress");
+
+    await openNote(team.responsible);
+
+    expect(
+      screen.getByText("Reopened by Ivan Inspector: Still damp"),
+    ).toBeOnTheScreen();
+  });
+
+  it("heads a resolved note with what was done", async () => {
+    await changeStatus("open", "in_progress");
+    await changeStatus("in_progress", "resolved", "Injected with resin");
+
+    await openNote(team.inspector);
+
+    expect(
+      screen.getByText("Resolved by Rosa Responsible: Injected with resin"),
+    ).toBeOnTheScreen();
   });
 
   it("offers the responsible party neither Edit nor Close", async () => {
@@ -246,6 +282,23 @@ describe("photos", () => {
     await openNote(team.responsible);
 
     expect(await screen.findByTestId("markup")).toBeOnTheScreen();
+  });
+
+  it("downloads the assigned photos that follow one that keeps failing", async () => {
+    const failingPhoto = await addPhoto(team.inspector, note);
+    const nextPhoto = await addPhoto(team.inspector, note);
+    const phone = await startPhone(server, team.responsible, team.project.id);
+    phone.device.link.setFaults([
+      { mode: "status", status: 404, route: `GET /media/${failingPhoto.id}` },
+    ]);
+
+    await renderApp(phone);
+
+    expect(
+      await waitUntil(() =>
+        phone.session.photoCache.findPhoto(nextPhoto, "print"),
+      ),
+    ).toContain(nextPhoto.id);
   });
 
   it("downloads the photos of an assigned note before it is opened", async () => {

@@ -1,8 +1,12 @@
+import { toCalendarDate } from "@chalkline/common/format/dates";
 import * as noteFormats from "@chalkline/common/format/notes";
 import { applyOperations, createNote } from "@chalkline/dev/testing/notes";
 import { createStage, createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
+import { millisecondsInDay } from "date-fns/constants";
+import { AppState } from "react-native";
 import { fillField, launchApp, pressControl } from "./support/app";
 
 let server;
@@ -93,6 +97,27 @@ describe("with three notes", () => {
   });
 });
 
+it("lists as overdue a note that fell due while the app was in the background", async () => {
+  const addAppStateListener = jest
+    .mocked(AppState)
+    .addEventListener.mockClear();
+  const dueDate = toCalendarDate(addDays(new Date(), 2));
+  await createNote(team.manager, team.project.id, { dueDate });
+  const phone = await launchApp(server, team.inspector, team.project.id);
+  await screen.findByText(/^Due /);
+  phone.device.setOnline(false);
+  await screen.findByText(/^Offline/);
+  await pressControl("Overdue");
+  phone.device.clockOffsetMs = 5 * millisecondsInDay;
+
+  await act(() => {
+    for (const [, listener] of addAppStateListener.mock.calls)
+      listener("active");
+  });
+
+  expect(getListedTitles()).toEqual(["#1 Crack in beam"]);
+});
+
 describe("with a note that the server rejected", () => {
   let phone;
 
@@ -131,6 +156,22 @@ describe("with a note that the server rejected", () => {
     await pressControl("Discard");
 
     expect(await screen.findByText("No notes yet")).toBeOnTheScreen();
+  });
+
+  it("removes its unsaved edit on Discard", async () => {
+    await team.changeRole("inspector", "inspector");
+    await pressControl("Crack in beam");
+    await pressControl("Edit");
+    await fillField("Description", "0.6 mm wide");
+    await pressControl("Back");
+    await pressControl("Back");
+    await screen.findByText("Unsaved edit");
+
+    await pressControl("Discard");
+    await screen.findByText("Discard what wasn't sent?");
+    await pressControl("Discard");
+
+    await waitFor(() => expect(screen.queryByText("Unsaved edit")).toBeNull());
   });
 
   it("shares its text from the outbox", async () => {

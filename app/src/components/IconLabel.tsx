@@ -9,14 +9,17 @@ interface IconLabelProps {
   label: string;
   color?: string;
   iconColor?: string;
+  /** 0 shows the whole label. */
+  numberOfLines?: number;
 }
 
-/** One line of secondary information. */
+/** Secondary information, by default on one line. */
 export const IconLabel = ({
   icon,
   label,
   color,
   iconColor = color,
+  numberOfLines = 1,
 }: IconLabelProps): ReactNode => {
   const styles = useContentStyles();
   const { mutedText } = useColors();
@@ -24,7 +27,7 @@ export const IconLabel = ({
     <View style={styles.iconLabel}>
       <Icon source={icon} size={16} color={iconColor ?? mutedText} />
       <Text
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={[styles.iconLabelText, { color: color ?? mutedText }]}
       >
         {label}

@@ -1,7 +1,13 @@
 import { ProjectContext } from "@app/context/ProjectContext";
 import { FADE_DURATION_MS } from "@app/theme/metrics";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
-import { use, useEffect, type PropsWithChildren, type ReactNode } from "react";
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -36,18 +42,20 @@ export const Sheet = ({
   // A Portal renders outside the ProjectGate, so the context is passed on.
   const activeProject = use(ProjectContext);
 
+  // Subscribes once: the latest subscriber gets the press, and must be the top sheet or dialog.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
-        onClose();
+        closeSheet();
         return true;
       },
     );
     return () => {
       subscription.remove();
     };
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

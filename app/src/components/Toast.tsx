@@ -1,3 +1,4 @@
+import { SPACING } from "@app/theme/metrics";
 import { useColors } from "@app/theme/themes";
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
+  type ToastPosition,
 } from "react-native-toast-message";
 import { useOverlayStyles } from "./styles/useOverlayStyles";
 
@@ -70,20 +72,25 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-export const ToastHost = (): ReactNode => (
-  <Toast
-    config={TOAST_CONFIG}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
-  />
-);
+export const ToastHost = (): ReactNode => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.xs}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+};
 
 export const showToast = (
   text: string,
   type: "success" | "error" = "success",
   action?: ToastAction,
+  position: ToastPosition = "bottom",
 ): void => {
   Toast.show({
+    position,
     type,
     text1: text,
     props: { action },

@@ -2,6 +2,7 @@ export const sync = {
   outbox: "Outbox",
   offline: "Offline: your work is kept on this phone",
   offlineWaiting: "Offline: {{items}} waiting",
+  offlineReason: "No connection to the server. Sending resumes by itself.",
   sending: "Sending {{items}}",
   failed_one: "{{count}} item couldn't be sent",
   failed_other: "{{count, number}} items couldn't be sent",

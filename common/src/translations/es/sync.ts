@@ -4,6 +4,7 @@ export const sync: typeof english.sync = {
   outbox: "Bandeja de salida",
   offline: "Sin conexión: tu trabajo se guarda en el teléfono",
   offlineWaiting: "Sin conexión: {{items}} en espera",
+  offlineReason: "No hay conexión con el servidor. El envío se reanudará solo.",
   sending: "Enviando {{items}}",
   failed_one: "No se ha podido enviar {{count}} elemento",
   failed_other: "No se han podido enviar {{count, number}} elementos",

@@ -1,7 +1,7 @@
 import { useProject } from "@app/context/ProjectContext";
-import { useDevice } from "@app/context/RuntimeContext";
 import { createSessionHook } from "@app/context/SessionContext";
 import { useReplica } from "@app/hooks/useReplica";
+import { useDailyNow } from "@app/hooks/useToday";
 import type { NoteFilter } from "@chalkline/common/schemas/noteFilter";
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import {
@@ -38,16 +38,16 @@ export const useNoteFilter = (): [
 
 export const useFilterContext = (): FilterContext => {
   const { project, actor } = useProject();
-  const device = useDevice();
+  const now = useDailyNow();
   const records = useReplica((state) => state.records);
   return useMemo(
     () => ({
       records,
       actor,
       timeZone: project.timeZone,
-      now: device.getNow(),
+      now,
     }),
-    [records, actor, project.timeZone, device],
+    [records, actor, project.timeZone, now],
   );
 };
 

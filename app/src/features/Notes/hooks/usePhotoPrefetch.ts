@@ -45,13 +45,18 @@ export const usePhotoPrefetch = (): void => {
 
     // One at a time, which leaves the other download slots to what is on screen.
     const fetchPhotos = async (): Promise<void> => {
+      const errors: unknown[] = [];
       for (const photo of listFollowUpPhotos(session).filter(
         ({ id }) => !fetchedIds.has(id),
       )) {
-        if (controller.signal.aborted) return;
-        await photoCache.fetchPhoto(photo, "print");
-        fetchedIds.add(photo.id);
+        if (controller.signal.aborted || !client.store.getState().isOnline)
+          return;
+        await photoCache.fetchPhoto(photo, "print").then(
+          () => fetchedIds.add(photo.id),
+          (error: unknown) => errors.push(error),
+        );
       }
+      if (errors.length > 0) throw errors[0];
     };
     // A failed download is retried, and the photo shows its own placeholder meanwhile.
     const task = createRetryingTask(fetchPhotos, () => undefined);

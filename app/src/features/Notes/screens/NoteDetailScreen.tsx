@@ -4,14 +4,12 @@ import { useSaveAsTemplateItem } from "@app/features/Library/hooks/useSaveAsTemp
 import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { OpenChatButton } from "@app/features/Chat/components/OpenChatButton";
 import type { StackScreenProps } from "@app/app/routes";
-import { Button } from "@app/components/Button";
 import { IconButton } from "@app/components/IconButton";
+import { IconLabel } from "@app/components/IconLabel";
 import { MenuButton } from "@app/components/MenuButton";
-import { Notice } from "@app/components/Notice";
 import { Screen } from "@app/components/Screen";
 import { useConfirmation } from "@app/context/ConfirmContext";
 import { useProject } from "@app/context/ProjectContext";
-import { NoteFailureNotice } from "@app/features/Sync/components/FailureNotice";
 import { SyncBadge } from "@app/features/Sync/components/SyncBadge";
 import { useAction } from "@app/hooks/useAction";
 import { useCollection, useOutbox } from "@app/hooks/useReplica";
@@ -30,11 +28,11 @@ import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
 import { NoteFacts } from "../components/detail/NoteFacts";
 import { NoteHistory } from "../components/detail/NoteHistory";
+import { NoteNotices } from "../components/detail/NoteNotices";
 import { NotePhotos } from "../components/detail/NotePhotos";
 import { StatusActions } from "../components/detail/StatusActions";
 import { NoteGate } from "../components/NoteGate";
 import { NoteLabels } from "../components/NoteLabels";
-import { useLostEdits } from "../hooks/useLostEdits";
 import { useNoteActions } from "../hooks/useNoteActions";
 
 const HeaderActions = ({ note }: { note: Note }): ReactNode => {
@@ -83,47 +81,6 @@ const HeaderActions = ({ note }: { note: Note }): ReactNode => {
   );
 };
 
-const NoteNotices = ({ note }: { note: Note }): ReactNode => {
-  const { t } = useTranslation();
-  const { actor } = useProject();
-  const { noteIds: lostEditNoteIds, acknowledgeNote } = useLostEdits();
-  const { updateFields } = useNoteActions(note);
-  const restore = useAction(() => updateFields({ isVoided: false }), "toast");
-  return (
-    <>
-      <NoteFailureNotice noteId={note.id} />
-      <Notice
-        tone="warning"
-        message={
-          lostEditNoteIds.includes(note.id)
-            ? t("notes.conflict.inDetail")
-            : null
-        }
-      >
-        <Button
-          mode="text"
-          label={t("notes.conflict.acknowledge")}
-          onPress={() => {
-            acknowledgeNote(note.id);
-          }}
-        />
-      </Notice>
-      <Notice
-        tone="info"
-        message={note.isVoided ? t("notes.detail.voidedNotice") : null}
-      >
-        {canEditNote(actor, note) && (
-          <Button
-            mode="text"
-            label={t("common.restore")}
-            onPress={restore.run}
-          />
-        )}
-      </Notice>
-    </>
-  );
-};
-
 const NoteDetail = ({ note }: { note: Note }): ReactNode => {
   const { t } = useTranslation();
   const shared = useSharedStyles();
@@ -161,6 +118,13 @@ const NoteDetail = ({ note }: { note: Note }): ReactNode => {
           <Text selectable variant="titleLarge">
             {note.title}
           </Text>
+          {note.location && (
+            <IconLabel
+              icon="map-marker-outline"
+              label={note.location}
+              numberOfLines={0}
+            />
+          )}
           <View style={shared.wrappingRow}>
             <NoteLabels note={note} />
             <SyncBadge state={syncState} />

@@ -9,7 +9,7 @@ import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
 import { useReplica } from "@app/hooks/useReplica";
 import { canInspect } from "@chalkline/common/rules/permissions";
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NoteFilterBar } from "../components/filters/NoteFilterBar";
 import { DraftCards } from "../components/list/DraftCards";
@@ -66,7 +66,7 @@ export const NotesListScreen = (): ReactNode => {
   const navigation = useNavigation();
   const { project, actor } = useProject();
   const [filter, setFilter] = useNoteFilter();
-  const notes = useFilteredNotes(useDeferredValue(filter));
+  const notes = useFilteredNotes(filter);
 
   return (
     <Screen

@@ -82,21 +82,11 @@ export const PhotoMarkupScreen = ({
     <Screen
       title={t("notes.markup.title")}
       actions={
-        <>
-          <IconButton
-            icon="undo"
-            label={t("notes.markup.undo")}
-            isDisabled={photo.annotations.length === 0}
-            onPress={() => {
-              updatePhoto({ annotations: photo.annotations.slice(0, -1) });
-            }}
-          />
-          <IconButton
-            icon="trash-can-outline"
-            label={t("notes.markup.remove")}
-            onPress={() => void removePhoto()}
-          />
-        </>
+        <IconButton
+          icon="trash-can-outline"
+          label={t("notes.markup.remove")}
+          onPress={() => void removePhoto()}
+        />
       }
       footer={
         <>
@@ -121,12 +111,25 @@ export const PhotoMarkupScreen = ({
               updatePhoto({ caption: caption || null });
             }}
           />
-          <Button
-            label={t("common.done")}
-            onPress={() => {
-              navigation.goBack();
-            }}
-          />
+          <View style={shared.row}>
+            <Button
+              mode="outlined"
+              icon="undo"
+              label={t("notes.markup.undo")}
+              style={shared.fill}
+              isDisabled={photo.annotations.length === 0}
+              onPress={() => {
+                updatePhoto({ annotations: photo.annotations.slice(0, -1) });
+              }}
+            />
+            <Button
+              label={t("common.done")}
+              style={shared.fill}
+              onPress={() => {
+                navigation.goBack();
+              }}
+            />
+          </View>
         </>
       }
     >

@@ -48,6 +48,7 @@ const importPhoto = async (
  * may end the app while the picker is open.
  *
  * @returns False when the permission was denied.
+ * @throws The error of the first image that failed, once the others are added.
  */
 export const capturePhotos = async (
   session: AppSession,
@@ -55,6 +56,14 @@ export const capturePhotos = async (
   pristineDraft: Draft,
   openPicker: () => Promise<string[] | "denied">,
 ): Promise<boolean> => {
+  const kind = pristineDraft.kind === "resolution" ? "repair" : "finding";
+  const addPhoto = async (uri: string): Promise<void> => {
+    const photo = await importPhoto(session, uri, kind);
+    await drafts.updateDraft(pristineDraft, (draft) =>
+      setDraftContent(draft, { photos: [...draft.content.photos, photo] }),
+    );
+  };
+
   try {
     await drafts.updateDraft(pristineDraft, (draft) => ({
       ...draft,
@@ -62,16 +71,10 @@ export const capturePhotos = async (
     }));
     const uris = await openPicker();
     if (uris === "denied") return false;
-    for (const uri of uris) {
-      const photo = await importPhoto(
-        session,
-        uri,
-        pristineDraft.kind === "resolution" ? "repair" : "finding",
-      );
-      await drafts.updateDraft(pristineDraft, (draft) =>
-        setDraftContent(draft, { photos: [...draft.content.photos, photo] }),
-      );
-    }
+    const errors: unknown[] = [];
+    for (const uri of uris)
+      await addPhoto(uri).catch((error: unknown) => errors.push(error));
+    if (errors.length > 0) throw errors[0];
     return true;
   } finally {
     await drafts.updateDraft(pristineDraft, (draft) => ({

@@ -30,6 +30,7 @@ export interface DraftStore {
   /** Moves the draft's changes to the outbox. On failure the draft stays as it is. */
   submitDraft: (pristineDraft: Draft) => Promise<void>;
   discardDraft: (pristineDraft: Draft) => Promise<void>;
+  discardNoteDrafts: (noteId: string) => Promise<void>;
 }
 
 export const createDraftStore = ({
@@ -52,11 +53,15 @@ export const createDraftStore = ({
     return writeLock.runExclusive(async () => {
       if (!unwrittenKeys.delete(key)) return;
       const draft = store.getState().get(key);
-      await (
-        draft
-          ? storage.setItem(keyPrefix + key, JSON.stringify(draft))
-          : storage.multiRemove([keyPrefix + key])
-      ).catch(throwStorageError);
+      try {
+        if (draft)
+          await storage.setItem(keyPrefix + key, JSON.stringify(draft));
+        else await storage.multiRemove([keyPrefix + key]);
+      } catch (error) {
+        // Otherwise the calls that shared this write would report success.
+        unwrittenKeys.add(key);
+        throwStorageError(error);
+      }
     });
   };
 
@@ -79,6 +84,12 @@ export const createDraftStore = ({
         files.deleteFile(getPendingPhotoPath(userId, id)),
       ),
     );
+  };
+
+  const discardDraft = async (pristineDraft: Draft): Promise<void> => {
+    const draft = getCurrentDraft(pristineDraft);
+    await setDraft(getDraftKey(draft), null);
+    await deletePhotoFiles(getNewPhotos(draft));
   };
 
   return {
@@ -126,10 +137,11 @@ export const createDraftStore = ({
       // The note is saved by now, so a leftover draft must not read as a failure.
       setDraft(getDraftKey(draft), null).catch(device.reportError);
     },
-    discardDraft: async (pristineDraft) => {
-      const draft = getCurrentDraft(pristineDraft);
-      await setDraft(getDraftKey(draft), null);
-      await deletePhotoFiles(getNewPhotos(draft));
+    discardDraft,
+    discardNoteDrafts: async (noteId) => {
+      for (const draft of store.getState().values()) {
+        if (draft.noteId === noteId) await discardDraft(draft);
+      }
     },
   };
 };

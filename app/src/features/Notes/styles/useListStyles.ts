@@ -1,7 +1,7 @@
 import { createStyles } from "@app/theme/createStyles";
 import { CONTROL_RADIUS, SPACING } from "@app/theme/metrics";
 
-export const THUMBNAIL_SIZE = 76;
+const THUMBNAIL_SIZE = 76;
 
 export const useListStyles = createStyles((colors) => ({
   searchRow: {

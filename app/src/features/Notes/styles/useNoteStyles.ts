@@ -2,6 +2,7 @@ import { createStyles } from "@app/theme/createStyles";
 import { CONTROL_RADIUS, SPACING, TOUCH_TARGET } from "@app/theme/metrics";
 
 export const useNoteStyles = createStyles((colors) => ({
+  titleInput: { minHeight: 56 },
   severityOption: {
     flex: 1,
     minHeight: TOUCH_TARGET,

@@ -2,23 +2,30 @@ import { Button } from "@app/components/Button";
 import { Notice } from "@app/components/Notice";
 import { useConfirmation } from "@app/context/ConfirmContext";
 import { useSession } from "@app/context/SessionContext";
+import { useDraftStore } from "@app/features/Notes/hooks/useDraft";
 import { useAction } from "@app/hooks/useAction";
 import { useOutbox } from "@app/hooks/useReplica";
-import type { OutboxEntry } from "@chalkline/common/client/outbox/entries";
+import {
+  getUnconfirmedOperations,
+  isSaveEntry,
+  type OutboxEntry,
+  type SaveEntry,
+} from "@chalkline/common/client/outbox/entries";
 import { getNoteSaves } from "@chalkline/common/client/outbox/syncState";
 import { describeError } from "@chalkline/common/translations/describeError";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+const hasUnsentNote = (entry: SaveEntry): boolean =>
+  getUnconfirmedOperations(entry).some(({ type }) => type === "note.create");
+
 /** A failed entry's reason, with Retry and Discard; nothing for any other entry. */
-export const FailureNotice = ({
-  entry: { sequence, failure },
-}: {
-  entry: OutboxEntry;
-}): ReactNode => {
+export const FailureNotice = ({ entry }: { entry: OutboxEntry }): ReactNode => {
   const { t } = useTranslation();
   const { client } = useSession();
+  const drafts = useDraftStore();
   const requestConfirmation = useConfirmation();
+  const { sequence, failure } = entry;
   const retry = useAction(() => client.retryEntry(sequence), "toast");
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -27,7 +34,11 @@ export const FailureNotice = ({
       confirmLabel: t("common.discard"),
       isDestructive: true,
     });
-    if (isConfirmed) await client.discardEntry(sequence);
+    if (!isConfirmed) return;
+    await client.discardEntry(sequence);
+    // Without its note, an unsaved edit or resolution could never be opened again.
+    if (isSaveEntry(entry) && hasUnsentNote(entry))
+      await drafts.discardNoteDrafts(entry.noteId);
   }, "toast");
 
   return (

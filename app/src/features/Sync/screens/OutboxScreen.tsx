@@ -1,10 +1,11 @@
 import { Button } from "@app/components/Button";
 import { EmptyState } from "@app/components/EmptyState";
+import { Notice } from "@app/components/Notice";
 import { Screen } from "@app/components/Screen";
 import { showToast } from "@app/components/Toast";
 import { useSession } from "@app/context/SessionContext";
 import { useAction } from "@app/hooks/useAction";
-import { useOutbox } from "@app/hooks/useReplica";
+import { useIsOnline, useOutbox } from "@app/hooks/useReplica";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { getUnblockedEntries } from "@chalkline/common/client/outbox/dependencies";
 import { FlashList } from "@shopify/flash-list";
@@ -17,6 +18,7 @@ export const OutboxScreen = (): ReactNode => {
   const { t } = useTranslation();
   const shared = useSharedStyles();
   const { client } = useSession();
+  const isOnline = useIsOnline();
   const entries = useOutbox((state) => state.entries);
   const unblockedEntries = new Set(getUnblockedEntries(entries));
   const blockedEntries = entries.filter(
@@ -33,12 +35,18 @@ export const OutboxScreen = (): ReactNode => {
       subtitle={describeOutbox(entries, t) || undefined}
       footer={
         unblockedEntries.size > 0 && (
-          <Button
-            icon="sync"
-            label={t("sync.syncNow")}
-            isLoading={sync.isRunning}
-            onPress={sync.run}
-          />
+          <>
+            <Notice
+              tone="warning"
+              message={isOnline ? null : t("sync.offlineReason")}
+            />
+            <Button
+              icon="sync"
+              label={t("sync.syncNow")}
+              isLoading={sync.isRunning}
+              onPress={sync.run}
+            />
+          </>
         )
       }
     >

@@ -54,9 +54,6 @@ export const NoteFacts = ({ note }: { note: Note }): ReactNode => {
         label={t("common.fields.stage")}
         text={formatStagePath(records, note.stageId, t)}
       />
-      {note.location && (
-        <Fact label={t("common.fields.location")} text={note.location} />
-      )}
       <Fact
         label={t("common.fields.assignee")}
         text={formatUserName(records, note.assigneeId, t)}

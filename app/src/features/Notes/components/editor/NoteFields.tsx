@@ -10,24 +10,29 @@ import {
   type DraftFields,
 } from "@chalkline/common/drafts/draft";
 import type { FieldErrors } from "@chalkline/common/translations/describeError";
-import type { ReactNode } from "react";
+import type { ComponentRef, ReactNode, RefObject } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import type { UpdateDraft } from "../../hooks/useDraft";
+import { useNoteStyles } from "../../styles/useNoteStyles";
 import { LocationField } from "./LocationField";
 import { SeverityField } from "./SeverityField";
 
 interface NoteFieldsProps {
   fields: DraftFields;
   errors: FieldErrors;
+  titleRef: RefObject<ComponentRef<typeof TextInput> | null>;
   updateDraft: UpdateDraft;
 }
 
 export const NoteFields = ({
   fields,
   errors,
+  titleRef,
   updateDraft,
 }: NoteFieldsProps): ReactNode => {
   const { t } = useTranslation();
+  const styles = useNoteStyles();
   const stageOptions = useStageOptions();
   const assigneeOptions = useAssigneeOptions(
     (userId) => userId === fields.assigneeId,
@@ -38,12 +43,18 @@ export const NoteFields = ({
 
   return (
     <>
+      {/* Multiline only so that a long title wraps; it holds no line break. */}
       <TextField
+        ref={titleRef}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        contentStyle={styles.titleInput}
         label={t("common.fields.title")}
         value={fields.title}
         error={errors.title}
-        onChange={(title) => {
-          setFields({ title });
+        onChange={(text) => {
+          setFields({ title: text.replace(/[\r\n]+/g, " ") });
         }}
       />
       <SeverityField

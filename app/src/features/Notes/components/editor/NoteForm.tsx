@@ -12,22 +12,27 @@ import type { Draft, DraftFields } from "@chalkline/common/drafts/draft";
 import { MAX_PHOTOS_PER_NOTE } from "@chalkline/common/schemas/limits";
 import { noteInputSchema } from "@chalkline/common/schemas/operations";
 import { describeFieldErrors } from "@chalkline/common/translations/describeError";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type TextInput } from "react-native";
 import { useDraft, useDraftStore } from "../../hooks/useDraft";
 import { usePhotoCapture } from "../../hooks/usePhotoCapture";
 import { DiscardDraftButton } from "./DiscardDraftButton";
 import { NoteFields } from "./NoteFields";
 import { PhotoField } from "./PhotoField";
 
-type SavedHandler = (fields: DraftFields) => void;
-
 interface NoteFormProps {
   pristineDraft: Draft;
   opensCamera: boolean;
-  onSaved: SavedHandler;
-  onSavedForNext: SavedHandler;
+  onSaved: () => void;
+  onSavedForNext: (fields: DraftFields) => void;
 }
 
 export const NoteForm = ({
@@ -48,6 +53,7 @@ export const NoteForm = ({
   } = useDraft(pristineDraft);
   const getForwardOffer = useForwardOffer();
   const capture = usePhotoCapture(pristineDraft);
+  const titleRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [showsErrors, setShowsErrors] = useState(false);
   // Stays on screen while the editor closes, when the stored draft is already gone.
   const [savedDraft, setSavedDraft] = useState<Draft | null>(null);
@@ -63,9 +69,12 @@ export const NoteForm = ({
     if (opensCamera) takePhoto();
   }, [opensCamera]);
 
-  const save = useAction(async (handleSaved: SavedHandler) => {
+  const save = useAction(async (nextStep: "close" | "newNote") => {
+    const { error } = noteInputSchema.safeParse(fields);
     setShowsErrors(true);
-    if (savedDraft || !noteInputSchema.safeParse(fields).success) return;
+    // The title is usually off the screen by now; focus scrolls to it.
+    if (describeFieldErrors(error, t).title) titleRef.current?.focus();
+    if (savedDraft || error) return;
     await drafts.submitDraft(pristineDraft);
     setSavedDraft(draft);
     device.playSuccessHaptic();
@@ -73,8 +82,11 @@ export const NoteForm = ({
       t("notes.editor.saved"),
       "success",
       getForwardOffer({ id: draft.noteId, severity: fields.severity }),
+      // At the bottom, "Forward now" would cover the next note's severity buttons.
+      nextStep === "newNote" ? "top" : "bottom",
     );
-    handleSaved(fields);
+    if (nextStep === "newNote") onSavedForNext(fields);
+    else onSaved();
   });
 
   return (
@@ -102,7 +114,7 @@ export const NoteForm = ({
                 style={shared.grow}
                 isDisabled={capture.isCapturing}
                 onPress={() => {
-                  save.run(onSavedForNext);
+                  save.run("newNote");
                 }}
               />
             )}
@@ -111,7 +123,7 @@ export const NoteForm = ({
               style={shared.grow}
               isDisabled={capture.isCapturing}
               onPress={() => {
-                save.run(onSaved);
+                save.run("close");
               }}
             />
           </View>
@@ -128,6 +140,7 @@ export const NoteForm = ({
       <NoteFields
         fields={fields}
         errors={describeFieldErrors(validationError, t)}
+        titleRef={titleRef}
         updateDraft={updateDraft}
       />
     </FormScreen>

@@ -4,9 +4,9 @@ import { useDevice } from "@app/context/RuntimeContext";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import type { Draft, DraftPhoto } from "@chalkline/common/drafts/draft";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
+import { Keyboard, Pressable, ScrollView, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 import type { PhotoCapture } from "../../hooks/usePhotoCapture";
 import { usePhotoStyles } from "../../styles/usePhotoStyles";
@@ -31,6 +31,7 @@ export const PhotoField = ({
   const device = useDevice();
   const styles = usePhotoStyles();
   const shared = useSharedStyles();
+  const stripRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isFull = remainingCount <= 0;
 
   return (
@@ -38,10 +39,12 @@ export const PhotoField = ({
       {photos.length > 0 && (
         <>
           <ScrollView
+            ref={stripRef}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.strip}
+            onContentSizeChange={() => stripRef.current?.scrollToEnd()}
           >
             {photos.map((photo, index) => (
               <Pressable
@@ -50,6 +53,7 @@ export const PhotoField = ({
                 aria-label={t("notes.photos.label", { number: index + 1 })}
                 style={({ pressed }) => pressed && styles.pressed}
                 onPress={() => {
+                  Keyboard.dismiss();
                   navigation.navigate("PhotoMarkup", {
                     pristineDraft,
                     photoId: photo.id,

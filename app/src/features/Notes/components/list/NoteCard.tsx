@@ -8,7 +8,11 @@ import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { getSyncState } from "@chalkline/common/client/outbox/syncState";
 import { formatDate } from "@chalkline/common/format/dates";
 import { formatNoteLabel } from "@chalkline/common/format/notes";
-import { getNotePhotos, isOverdue } from "@chalkline/common/rules/noteState";
+import {
+  getNotePhotos,
+  isOpen,
+  isOverdue,
+} from "@chalkline/common/rules/noteState";
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
@@ -34,6 +38,7 @@ export const NoteCard = memo(function NoteCard({
   const colors = useColors();
   const photo = useReplica(({ records }) => getNotePhotos(records, note.id)[0]);
   const syncState = useOutbox(({ entries }) => getSyncState(entries, note.id));
+  const isLate = isOverdue(note, today);
 
   return (
     <View style={[shared.tightColumn, styles.cardSpacing]}>
@@ -45,11 +50,11 @@ export const NoteCard = memo(function NoteCard({
         syncState={syncState}
         detail={
           <>
-            {note.dueDate && isOverdue(note, today) && (
+            {note.dueDate && isOpen(note) && (
               <IconLabel
-                icon="clock-alert-outline"
-                color={colors.error}
-                label={t("notes.detail.overdue", {
+                icon={isLate ? "clock-alert-outline" : "clock-outline"}
+                color={isLate ? colors.error : undefined}
+                label={t(isLate ? "notes.detail.overdue" : "notes.detail.due", {
                   date: formatDate(note.dueDate, language),
                 })}
               />

@@ -16,6 +16,7 @@ import { NoteCard } from "./NoteCard";
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface NoteListProps {
+  /** Never a deferred value: FlashList mutates its layout during render, and crashes after an interrupted one. */
   notes: Note[];
   header?: ReactNode;
   /** A button beside the count of notes. */

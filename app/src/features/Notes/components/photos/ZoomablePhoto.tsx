@@ -41,6 +41,18 @@ const clampOffset = (
   return clamp(offset, -maxOffset, maxOffset);
 };
 
+/** Returns the offset that keeps the point at `position` in the frame still during a zoom. */
+const getZoomedOffset = (
+  offset: number,
+  position: number,
+  frameLength: number,
+  scaleRatio: number,
+): number => {
+  "worklet";
+  const distanceFromCenter = position - frameLength / 2;
+  return distanceFromCenter - (distanceFromCenter - offset) * scaleRatio;
+};
+
 export const ZoomablePhoto = ({
   photo,
   bounds,
@@ -54,10 +66,35 @@ export const ZoomablePhoto = ({
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
+  const getZoomedOffsets = (
+    newScale: number,
+    x: number,
+    y: number,
+  ): { x: number; y: number } => {
+    "worklet";
+    const scaleRatio = newScale / scale.get();
+    return {
+      x: clampOffset(
+        getZoomedOffset(offsetX.get(), x, frameWidth, scaleRatio),
+        width * newScale,
+        frameWidth,
+      ),
+      y: clampOffset(
+        getZoomedOffset(offsetY.get(), y, frameHeight, scaleRatio),
+        height * newScale,
+        frameHeight,
+      ),
+    };
+  };
+
   const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange }) => {
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
       "worklet";
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+      const newScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
+      const offsets = getZoomedOffsets(newScale, focalX, focalY);
+      offsetX.set(offsets.x);
+      offsetY.set(offsets.y);
+      scale.set(newScale);
     },
     onDeactivate: () => {
       "worklet";
@@ -81,11 +118,14 @@ export const ZoomablePhoto = ({
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
     maxDistance: 20,
-    onActivate: () => {
+    onActivate: ({ x, y }) => {
       "worklet";
-      const zoomsIn = scale.get() === 1;
-      scale.set(withTiming(zoomsIn ? DOUBLE_TAP_SCALE : 1));
-      scheduleOnRN(onZoomChange, zoomsIn);
+      const newScale = scale.get() === 1 ? DOUBLE_TAP_SCALE : 1;
+      const offsets = getZoomedOffsets(newScale, x, y);
+      offsetX.set(withTiming(offsets.x));
+      offsetY.set(withTiming(offsets.y));
+      scale.set(withTiming(newScale));
+      scheduleOnRN(onZoomChange, newScale > 1);
     },
   });
 
