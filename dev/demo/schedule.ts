@@ -99,7 +99,7 @@ const getDateFromToday = (dayCount: number): string =>
   toCalendarDate(new Date(Date.now() + dayCount * DAY_MS));
 
 const listTasks = (programme: Programme, level: number): TaskElements[] =>
-  Object.entries(programme).flatMap(([name, content]) =>
+  Object.entries(programme).flatMap<TaskElements>(([name, content]) =>
     Array.isArray(content)
       ? buildTask(
           0,
