@@ -40,6 +40,7 @@ export const ActivityFacts = ({
       />
       <IconLabel
         icon="file-tree-outline"
+        numberOfLines={0}
         label={stage ? formatStageLabel(stage) : t("common.noStage")}
       />
     </View>

@@ -12,7 +12,6 @@ import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { MAX_ALERT_LEAD_DAYS } from "@chalkline/common/schemas/limits";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Text } from "react-native-paper";
 
 const ExactTimingNotice = (): ReactNode => {
