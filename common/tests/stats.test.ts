@@ -166,6 +166,20 @@ describe("the backlog", () => {
     expect(rows.map(({ total }) => total.count)).toEqual([0, 1, 1]);
   });
 
+  it("follows the order of the changes, not the order in which they arrived", () => {
+    const context = createStatsContext([REOPENED_NOTE]);
+    const resolution = context.records
+      .getAll("statusChanges")
+      .find(({ to }) => to === "resolved");
+    context.records.remove("statusChanges", resolution.id);
+    context.records.put("statusChanges", resolution);
+
+    expect(computeStats({}, context).periods.at(-1).backlog).toMatchObject({
+      open: 1,
+      resolved: 0,
+    });
+  });
+
   it("moves a change that is dated before the note's creation to that day", () => {
     expect(getWeeklyStatuses(buildResolvedNote(9, 8))).toEqual([
       undefined,

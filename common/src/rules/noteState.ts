@@ -31,14 +31,20 @@ export const getNotePhotos = (
   );
 };
 
+const compareByVersion = (a: StatusChange, b: StatusChange): number =>
+  (a.version || Number.MAX_SAFE_INTEGER) -
+  (b.version || Number.MAX_SAFE_INTEGER);
+
 /** Returns a note's status changes in the order applied; pending ones come last. */
 export const getStatusHistory = (
   records: RecordReader,
   noteId: string,
-): StatusChange[] => {
-  const getSortKey = ({ version }: StatusChange): number =>
-    version || Number.MAX_SAFE_INTEGER;
-  return [...records.getByNote("statusChanges", noteId)].sort(
-    (a, b) => getSortKey(a) - getSortKey(b),
+): readonly StatusChange[] => {
+  const changes = records.getByNote("statusChanges", noteId);
+  // Stats read every note's history, and nearly all of them arrive in order.
+  const isSorted = changes.every(
+    (change, index) =>
+      compareByVersion(change, changes[index + 1] ?? change) <= 0,
   );
+  return isSorted ? changes : [...changes].sort(compareByVersion);
 };
