@@ -109,6 +109,29 @@ it("updates when another member records a note", async () => {
   ]);
 });
 
+it("counts a note as overdue when its due date passes while the page is open", async () => {
+  const { team, page } = await openDashboard();
+  await createNote(team.manager, team.project.id, { dueDate: "2099-03-01" });
+  await waitForTotal(page, 5);
+
+  await page.clock.setFixedTime("2099-03-02T12:00:00Z");
+
+  await page.getByRole("button", { name: "2 Overdue" }).waitFor();
+  expect(await getChart(page, "Open by assignee").innerText()).toContain(
+    "2 overdue",
+  );
+});
+
+it("shows the assignees and the stages on a laptop's first screen", async () => {
+  const viewport = { width: 1366, height: 650 };
+  const { page } = await openDashboard({ viewport });
+
+  for (const title of ["Open by assignee", "By stage"]) {
+    const { y, height } = await getChart(page, title).boundingBox();
+    expect(y + height).toBeLessThan(viewport.height);
+  }
+});
+
 it.each(["light", "dark"])(
   "has no serious accessibility violation in the %s theme",
   async (colorScheme) => {

@@ -1,4 +1,9 @@
-import { addPhoto, createNote } from "@chalkline/dev/testing/notes";
+import {
+  addPhoto,
+  applyOperations,
+  buildNoteCreate,
+  createNote,
+} from "@chalkline/dev/testing/notes";
 import { createProject, createTeam } from "@chalkline/dev/testing/projects";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import {
@@ -104,6 +109,45 @@ describe("the notes table", () => {
 
     await page.getByText("1 note", { exact: true }).waitFor();
     expect(await getTitles(page)).toEqual(["Open shaft"]);
+  });
+
+  it("keeps the added rows after a visit to a note", async () => {
+    const { team, page } = await openNotesTable();
+    await applyOperations(
+      team.inspector,
+      team.project.id,
+      Array.from({ length: 100 }, () => buildNoteCreate()),
+    );
+    await page.getByText("103 notes").waitFor();
+    await page.getByRole("button", { name: "Show more" }).click();
+    await page.getByRole("link", { name: "Open shaft" }).click();
+    await page.getByText("barrier").waitFor();
+
+    await page.goBack();
+
+    await page.getByRole("table").waitFor();
+    expect(await getTitles(page)).toHaveLength(103);
+  });
+
+  it("opens every filter menu inside a narrow window", async () => {
+    const viewport = { width: 360, height: 640 };
+    const { page } = await openNotesTable({ viewport });
+
+    for (const name of [
+      "Stage",
+      "Severity",
+      "Status",
+      "Assignee",
+      "Shortcut",
+    ]) {
+      await page.getByRole("search").getByRole("button", { name }).click();
+      const { x, width } = await page
+        .getByRole("group", { name })
+        .boundingBox();
+      expect(x).toBeGreaterThanOrEqual(0);
+      expect(x + width).toBeLessThanOrEqual(viewport.width);
+      await page.keyboard.press("Escape");
+    }
   });
 
   it("shows another member's new note without a reload", async () => {

@@ -44,11 +44,11 @@ export const buildDashboard = (
     ),
     headlines: buildHeadlines(context),
     charts: [
+      buildAssigneeChart(context),
+      buildStageChart(context, view),
       buildSeverityChart(context),
       buildStatusChart(context),
       buildAgeChart(context),
-      buildStageChart(context, view),
-      buildAssigneeChart(context),
       buildRaisedChart(context, view),
       buildBacklogChart(context, view),
       buildLibraryItemChart(context),

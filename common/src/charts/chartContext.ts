@@ -14,7 +14,7 @@ import { PLAIN_FILL } from "./series";
 export const OPEN_CRITERIA: NoteFilter = { statuses: ["open", "in_progress"] };
 
 /** Notes that are counted at once but listed only on demand. */
-interface LazyNotes {
+export interface LazyNotes {
   length: number;
   list: () => Note[];
 }

@@ -19,6 +19,7 @@ export const FilterMenu = <Value extends string | null>({
   onChange,
 }: FilterMenuProps<Value>): ReactNode => {
   const [isOpen, setIsOpen] = useState(false);
+  const [opensLeftward, setOpensLeftward] = useState(false);
   const selectedLabels = options
     .filter(({ value }) => values.includes(value))
     .map((option) => option.label);
@@ -38,7 +39,9 @@ export const FilterMenu = <Value extends string | null>({
         type="button"
         className={values.length > 0 ? "button selected" : "button"}
         aria-expanded={isOpen}
-        onClick={() => {
+        onClick={({ currentTarget }) => {
+          const { x, width } = currentTarget.getBoundingClientRect();
+          setOpensLeftward(x + width / 2 > innerWidth / 2);
           setIsOpen(!isOpen);
         }}
       >
@@ -50,7 +53,12 @@ export const FilterMenu = <Value extends string | null>({
         <ChevronDown />
       </button>
       {isOpen && (
-        <div className="filter-options card" role="group" aria-label={label}>
+        <div
+          className="filter-options card"
+          style={opensLeftward ? { right: 0 } : { left: 0 }}
+          role="group"
+          aria-label={label}
+        >
           {options.map(({ value, label: optionLabel, depth = 0 }) => (
             <label key={value} style={{ marginLeft: depth * INDENT_PX }}>
               <input

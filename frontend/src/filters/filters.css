@@ -21,7 +21,7 @@
   display: block;
   width: max-content;
   min-width: 200px;
-  max-width: min(380px, 80vw);
+  max-width: min(380px, 50vw + 24px);
   max-height: 360px;
   overflow-y: auto;
   padding: 4px;

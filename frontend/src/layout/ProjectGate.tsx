@@ -3,12 +3,33 @@ import { EmptyState } from "@web/components/EmptyState";
 import { Loading } from "@web/components/Loading";
 import type { OpenProject } from "@web/context/ProjectContext";
 import { useReplica, useSession } from "@web/context/SessionContext";
+import { useDailyNow } from "@web/hooks/useDailyNow";
 import { Lock } from "lucide-react";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, Outlet, useParams } from "react-router-dom";
 
 export const LAST_PROJECT_KEY = "lastProjectId";
+
+const ProjectOutlet = ({
+  project,
+  actor,
+  records,
+}: Pick<OpenProject, "project" | "actor" | "records">): ReactNode => {
+  const now = useDailyNow(project.timeZone);
+  const openProject = useMemo(
+    (): OpenProject => ({
+      project,
+      actor,
+      records,
+      timeZone: project.timeZone,
+      now,
+      basePath: `/projects/${project.id}`,
+    }),
+    [project, actor, records, now],
+  );
+  return <Outlet context={openProject} />;
+};
 
 /** Pulls the project that the URL names, and then renders its page. */
 export const ProjectGate = (): ReactNode => {
@@ -30,21 +51,8 @@ export const ProjectGate = (): ReactNode => {
     client.openProject(projectId).catch(reportError);
   }, [client, projectId, isForbidden]);
 
-  const openProject = useMemo((): OpenProject | undefined => {
-    const project = records.get("projects", projectId);
-    const actor = findMembership(records.getAll("memberships"), user.id);
-    return (
-      project &&
-      actor && {
-        project,
-        actor,
-        records,
-        timeZone: project.timeZone,
-        now: new Date(),
-        basePath: `/projects/${projectId}`,
-      }
-    );
-  }, [records, projectId, user.id]);
+  const project = records.get("projects", projectId);
+  const actor = findMembership(records.getAll("memberships"), user.id);
 
   if (isForbidden) {
     return (
@@ -59,7 +67,7 @@ export const ProjectGate = (): ReactNode => {
       </EmptyState>
     );
   }
-  if (!isReady || !openProject)
+  if (!isReady || !project || !actor)
     return (
       <Loading
         message={t("notes.list.downloading", {
@@ -67,5 +75,12 @@ export const ProjectGate = (): ReactNode => {
         })}
       />
     );
-  return <Outlet key={projectId} context={openProject} />;
+  return (
+    <ProjectOutlet
+      key={projectId}
+      project={project}
+      actor={actor}
+      records={records}
+    />
+  );
 };

@@ -1,8 +1,4 @@
-import { LibraryBig } from "lucide-react";
 import { canInspect } from "@chalkline/common/rules/permissions";
-import { FileText } from "lucide-react";
-import { CircleUser } from "lucide-react";
-import { CalendarDays } from "lucide-react";
 import { useReplica, useSession } from "@web/context/SessionContext";
 import { useAction } from "@web/hooks/useAction";
 import { Field } from "@web/components/Field";
@@ -10,8 +6,12 @@ import { Notice } from "@web/components/Notice";
 import { signOut } from "@web/services/session";
 import { THEME_CHOICES, useThemeStore } from "@web/services/theme";
 import {
+  CalendarDays,
   ChartColumn,
+  CircleUser,
   ClipboardList,
+  FileText,
+  LibraryBig,
   LogOut,
   SunMoon,
   type LucideIcon,

@@ -97,12 +97,27 @@
   }
   .sidebar {
     position: static;
-    gap: 8px;
+    flex-flow: row wrap;
+    align-items: end;
+    gap: 6px 16px;
     width: auto;
     height: auto;
+    padding: 8px 16px 4px;
     border-right: none;
   }
+  .sidebar .field {
+    flex: 1;
+    min-width: 0;
+  }
   .sidebar-links {
+    flex-basis: 100%;
     flex-flow: row wrap;
+  }
+  .sidebar-link {
+    padding: 0 7px;
+    font-size: 14px;
+  }
+  .sidebar-link .lucide {
+    display: none;
   }
 }

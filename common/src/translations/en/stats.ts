@@ -11,7 +11,7 @@ export const stats = {
     total: "Total notes",
     open: "Open or in progress",
     overdue: "Overdue",
-    serious: "Open, serious or urgent",
+    serious: "Open serious or urgent",
     median: "Median days to resolve",
     resolved: "Resolved or closed",
     resolvedShare: "{{percentage}} dealt with",

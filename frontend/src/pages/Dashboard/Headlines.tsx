@@ -17,7 +17,6 @@ export const Headlines = ({
           key={headline.id}
           type="button"
           className="card headline"
-
           disabled={headline.mark.count === 0}
           onClick={() => {
             openMark(headline.mark);

@@ -20,7 +20,7 @@
   gap: 16px;
 }
 .headlines .headline {
-  flex: 1 1 150px;
+  flex: 1 1 124px;
   gap: 0;
   padding: 14px 20px 16px;
   text-align: left;

@@ -1,4 +1,3 @@
-import { Link } from "react-router-dom";
 import { formatCitation } from "@chalkline/common/format/library";
 import { getNotePhotos } from "@chalkline/common/rules/noteState";
 import type { NoteLink } from "@chalkline/common/schemas/records/library";
@@ -7,6 +6,7 @@ import { Photo } from "@web/components/Photo";
 import { useProject } from "@web/context/ProjectContext";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Link } from "react-router-dom";
 
 const PHOTO_BOUNDS = { width: 640, height: 480 };
 
@@ -15,8 +15,9 @@ const LinkList = ({ links }: { links: NoteLink[] }): ReactNode =>
     <ul className="note-entries">
       {links.map((link) => (
         <li key={link.id}>
-          <Link to={`../library/${link.libraryItemId}`}>{link.title}</Link>
-          <p className="muted">{formatCitation(link)}</p>
+          <Link to={`../library/${link.libraryItemId}`}>
+            {formatCitation(link)}
+          </Link>
         </li>
       ))}
     </ul>
@@ -66,11 +67,15 @@ export const NoteContent = ({ note }: { note: Note }): ReactNode => {
           {note.body || t("web.notes.noBody")}
         </p>
       </section>
-      {renderPhotos(
-        "finding",
-        t(hasRepairs ? "notes.photos.before" : "web.notes.photos"),
+      {photos.length > 0 && (
+        <div className="note-photo-cards">
+          {renderPhotos(
+            "finding",
+            t(hasRepairs ? "notes.photos.before" : "web.notes.photos"),
+          )}
+          {renderPhotos("repair", t("notes.photos.after"))}
+        </div>
       )}
-      {renderPhotos("repair", t("notes.photos.after"))}
       {getLinks(null).length > 0 && (
         <section className="card">
           <h2>{t("web.notes.links")}</h2>

@@ -4,6 +4,7 @@
   align-items: start;
   gap: 16px;
 }
+.note-photo-cards,
 .note-photos {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));

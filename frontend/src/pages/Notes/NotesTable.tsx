@@ -1,8 +1,9 @@
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import { useProject } from "@web/context/ProjectContext";
 import { ArrowDown, ArrowUp } from "lucide-react";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useLocation } from "react-router-dom";
 import { create } from "zustand";
 import { NoteRow } from "./NoteRow";
 import { COLUMNS, sortNotes, type Column, type SortOrder } from "./sortNotes";
@@ -14,6 +15,9 @@ const useSortOrder = create<SortOrder>(() => ({
   column: "number",
   isDescending: true,
 }));
+
+/** By the key of the history entry, so that Back restores the rows together with the scroll offset. */
+const useRowCounts = create<Partial<Record<string, number>>>(() => ({}));
 
 const ColumnHeader = ({ column }: { column: Column }): ReactNode => {
   const { t } = useTranslation();
@@ -47,7 +51,8 @@ export const NotesTable = ({ notes }: { notes: Note[] }): ReactNode => {
   const { t } = useTranslation();
   const { records } = useProject();
   const order = useSortOrder();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const { key: locationKey } = useLocation();
+  const rowCount = useRowCounts((counts) => counts[locationKey] ?? PAGE_SIZE);
   const sortedNotes = useMemo(
     () => sortNotes(notes, order, records, t),
     [notes, order, records, t],
@@ -76,7 +81,7 @@ export const NotesTable = ({ notes }: { notes: Note[] }): ReactNode => {
           type="button"
           className="button"
           onClick={() => {
-            setRowCount(rowCount + PAGE_SIZE);
+            useRowCounts.setState({ [locationKey]: rowCount + PAGE_SIZE });
           }}
         >
           {t("web.notes.showMore", { remaining: notes.length - rowCount })}
