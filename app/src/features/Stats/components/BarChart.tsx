@@ -41,11 +41,10 @@ const Bar = ({ chart, row }: { chart: Chart; row: ChartRow }): ReactNode => {
       <View style={styles.bar}>
         <Svg width="100%" height="100%">
           <Textures fills={blocks.map(({ segment }) => segment.series)} />
-          {blocks.map(({ segment: { series }, x, width }) => (
+          {blocks.map(({ segment: { series }, ...extent }) => (
             <Rect
               key={series.key}
-              x={x}
-              width={width}
+              {...extent}
               height="100%"
               fill={getFillUrl(series)}
             />
