@@ -13,7 +13,7 @@ export const formatCode = ({
 };
 
 /** Returns "§ 4.4.1" for a number, and a clause such as "Table 4" as typed. */
-export const formatClause = (clause: string): string =>
+const formatClause = (clause: string): string =>
   /^\d/.test(clause) ? `§ ${clause}` : clause;
 
 /** Returns "EN 1992-1-1:2004 Design of concrete structures, § 4.4.1", for an item or a link. */

@@ -13,7 +13,7 @@ import { StandardsField } from "./StandardsField";
 import { TagsField } from "./TagsField";
 
 export const ItemFields = ({
-  form: { values, setValues, getFieldProps },
+  form: { values, getFieldProps },
 }: {
   form: Form<ItemFormValues>;
 }): ReactNode => {
