@@ -12,6 +12,8 @@ export interface PdfContent {
   text: string;
   /** How many times an image is drawn. */
   imageCount: number;
+  /** The colors that lines are drawn in, as "#rrggbb". */
+  strokeColors: string[];
   /** The largest x that any text reaches, in points. */
   maxTextX: number;
 }

@@ -8,6 +8,7 @@ const pdf = await getDocumentProxy(new Uint8Array(workerData), {
 const { text: pageTexts } = await extractText(pdf);
 const pages = pageTexts.map((text) => text.replace(/\s+/g, " ").trim());
 
+const strokeColors = [];
 let imageCount = 0;
 let maxTextX = 0;
 for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
@@ -17,12 +18,21 @@ for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     maxTextX,
     ...items.map(({ transform, width }) => transform[4] + width),
   );
-  const { fnArray: operators } = await page.getOperatorList();
-  imageCount += operators.filter(
-    (operator) => operator === OPS.paintImageXObject,
-  ).length;
+  const { fnArray: operators, argsArray: operands } =
+    await page.getOperatorList();
+  for (const [index, operator] of operators.entries()) {
+    if (operator === OPS.paintImageXObject) imageCount += 1;
+    if (operator === OPS.setStrokeRGBColor)
+      strokeColors.push(operands[index][0]);
+  }
 }
 
 parentPort.postMessage(
-  JSON.stringify({ pages, text: pages.join(" "), imageCount, maxTextX }),
+  JSON.stringify({
+    pages,
+    text: pages.join(" "),
+    imageCount,
+    strokeColors,
+    maxTextX,
+  }),
 );

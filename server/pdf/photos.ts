@@ -6,7 +6,7 @@ import { getMarkupStrokes } from "@chalkline/common/photos/markup";
 import { getPrintedSize, groupRows } from "@chalkline/common/documents/layout";
 import type { Size } from "@chalkline/common/photos/size";
 import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
-import type { Column, Content } from "pdfmake/interfaces";
+import type { CanvasElement, Column, Content } from "pdfmake/interfaces";
 import {
   BLOCK_GAP,
   COLUMN_GAP,
@@ -38,19 +38,26 @@ const renderPlaceholder = (
   layout: "noBorders",
 });
 
-/** Draws over the photo that precedes it. */
+/** Draws over the photo that precedes it. Canvas paths render several times faster than an SVG node. */
 const renderMarkup = (
   { annotations }: DocumentPhoto,
   size: Size,
 ): Content[] => {
   const paths = getMarkupStrokes({ ...size, annotations }).map(
-    ({ d, stroke, strokeWidth }) =>
-      `<path d="${d}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
+    ({ d, stroke, strokeWidth }) => ({
+      type: "path",
+      d,
+      lineColor: stroke,
+      lineWidth: strokeWidth,
+      lineCap: "round",
+      lineJoin: "round",
+    }),
   );
   if (paths.length === 0) return [];
   return [
     {
-      svg: `<svg width="${size.width}" height="${size.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">${paths.join("")}</svg>`,
+      // @types/pdfmake does not cover the `path` element yet.
+      canvas: paths as unknown as CanvasElement[],
       relativePosition: { x: 0, y: -size.height },
     },
   ];

@@ -201,6 +201,23 @@ it.each([
   );
 });
 
+it("draws a photo's markup", async () => {
+  const note = await createUrgentNote();
+  await addPhoto(team.inspector, note, {
+    annotations: [
+      {
+        type: "circle",
+        points: [
+          [0, 0],
+          [1, 1],
+        ],
+      },
+    ],
+  });
+
+  expect((await readPreview(note)).strokeColors).toContain("#ef1d1d");
+});
+
 it("prints pasted tabs, blank lines and decomposed accents as clean text", async () => {
   const note = await createUrgentNote({
     body: "Fundac\u0327a\u0303o\tB12\n\n\nLevel\u000B2\u0007",
