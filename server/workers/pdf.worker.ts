@@ -1,4 +1,5 @@
 import { stat } from "node:fs/promises";
+import { PassThrough } from "node:stream";
 import type { BlockDocument } from "@chalkline/common/documents/blocks";
 import pdfmake from "pdfmake";
 import type { TFontDictionary } from "pdfmake/interfaces";
@@ -35,7 +36,8 @@ const writePdf = async ({
     .createPdf(buildDefinition(document, imagePaths))
     .getStream();
   stream.end();
-  await mediaStore.write(outputKey, stream as AsyncIterable<Uint8Array>);
+  // `stream` holds the whole PDF, which iterating it would copy into one buffer.
+  await mediaStore.write(outputKey, stream.pipe(new PassThrough()));
   return (await stat(mediaStore.getPath(outputKey))).size;
 };
 

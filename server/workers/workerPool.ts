@@ -3,6 +3,8 @@ import { Piscina } from "piscina";
 
 const MAX_THREADS = 4;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
+// Half of Node 24's default, which one report fills. Unlike a heap limit, it fails no task.
+const MAX_YOUNG_GENERATION_MB = 96;
 
 /** Runs CPU-bound work off the request thread. */
 export interface WorkerPool {
@@ -22,6 +24,7 @@ export const createWorkerPool = (
     // One core stays free for requests.
     maxThreads: Math.min(MAX_THREADS, Math.max(2, availableParallelism() - 1)),
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB },
   });
   return {
     run: <Output>(workerName: string, input: unknown) =>
