@@ -86,6 +86,15 @@ describe("a request", () => {
     expect(await forwardNote()).toMatchObject({ status: 422, data: { code } });
   });
 
+  it("returns 422 for a retry once the note is voided", async () => {
+    const [{ id }] = (await forwardNote()).data.dispatches;
+    await updateNote({ isVoided: true });
+
+    expect(
+      await team.inspector.http.post(`/dispatches/${id}/retry`),
+    ).toMatchObject({ status: 422, data: { code: "note_voided" } });
+  });
+
   it("returns 403 for the responsible role", async () => {
     expect((await forwardNote({}, team.responsible)).status).toBe(403);
   });

@@ -16,7 +16,7 @@ import {
   skipAwaitedPhotos,
 } from "../../forward/retryDispatches";
 import { sendPdfPreview } from "../../pdf/renderPdf";
-import { requireNoteAccess, requireProjectAccess } from "../access";
+import { requireNoteAccess } from "../access";
 import { getUserId } from "../auth/middleware";
 import { HttpError } from "../errors";
 import { getIdParam, type Handlers } from "../request";
@@ -35,6 +35,7 @@ export const createForwardHandlers = (
     return user;
   };
 
+  /** Throws 422 once the forward's note is voided, or no longer serious. */
   const requireForward = async (
     request: Request,
     forwardId: string,
@@ -46,12 +47,13 @@ export const createForwardHandlers = (
         "not_found",
         `forward ${forwardId} does not exist`,
       );
-    await requireProjectAccess(
+    const { note } = await requireNoteAccess(
       database,
       getUserId(request),
-      forward.projectId,
+      forward.noteId,
       canInspect,
     );
+    requireForwardable(note);
     return forward;
   };
 
