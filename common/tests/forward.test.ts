@@ -1,5 +1,7 @@
 import { listRecentAddresses, parseAddresses } from "../src/forward/addresses";
 import { describeForwardErrors, getInitialValues } from "../src/forward/form";
+import { hashNoteContent } from "../src/forward/rules";
+import { createRecordIndex } from "../src/records/recordIndex";
 import { getTranslator } from "../src/translations/i18n";
 
 describe("parseAddresses", () => {
@@ -59,6 +61,29 @@ it("lists as recent only the external addresses that were reached, newest first"
     "new@example.com",
     "old@example.com",
   ]);
+});
+
+describe("hashNoteContent", () => {
+  const hashWithPhotos = (kinds) => {
+    const notePhotos = kinds.map((kind) => ({
+      id: kind,
+      noteId: "note",
+      kind,
+      remoteUrl: `/media/${kind}`,
+      annotations: [],
+      version: 1,
+      deletedAt: null,
+    }));
+    return hashNoteContent(createRecordIndex({ notePhotos }), { id: "note" });
+  };
+
+  it("changes with a new photo of the finding", () => {
+    expect(hashWithPhotos(["finding"])).not.toBe(hashWithPhotos([]));
+  });
+
+  it("ignores a repair photo", () => {
+    expect(hashWithPhotos(["repair"])).toBe(hashWithPhotos([]));
+  });
 });
 
 describe("the forward form", () => {

@@ -13,7 +13,7 @@ export const getForwardRefusal = (
   return isSeriousOrUrgent(note) ? null : "not_forwardable";
 };
 
-/** Changes with every edit that the note's PDF would show. A status change is no edit. */
+/** Changes with every edit that the note's PDF would show. A status change or a repair photo is no edit. */
 export const hashNoteContent = (records: RecordReader, note: Note): string => {
   // Arrays only, because PostgreSQL reorders an object's keys.
   const content = [
@@ -27,7 +27,7 @@ export const hashNoteContent = (records: RecordReader, note: Note): string => {
       note.dueDate,
     ],
     getNotePhotos(records, note.id)
-      .filter(({ remoteUrl }) => remoteUrl !== null)
+      .filter(({ kind, remoteUrl }) => kind === "finding" && remoteUrl !== null)
       .map(({ id, caption, annotations }) => [
         id,
         caption,
