@@ -45,18 +45,18 @@ export const DispatchRow = ({
 
   return (
     <View style={shared.tightColumn}>
-      <View accessible aria-live="polite" style={shared.row}>
-        <View style={shared.fill}>
-          <Text variant="bodyLarge">{name}</Text>
-          <Text variant="bodySmall" style={shared.mutedText}>
+      <View accessible aria-live="polite">
+        <Text variant="bodyLarge">{name}</Text>
+        <View style={shared.row}>
+          <Text variant="bodySmall" style={[shared.fill, shared.mutedText]}>
             {t(`forward.list.channels.${channel}`)}
           </Text>
+          <IconLabel
+            icon={icon}
+            color={colors[color]}
+            label={t(`forward.list.states.${state}`)}
+          />
         </View>
-        <IconLabel
-          icon={icon}
-          color={colors[color]}
-          label={t(`forward.list.states.${state}`)}
-        />
       </View>
       <Notice
         tone="warning"
