@@ -1,3 +1,4 @@
+import { deleteUser } from "@chalkline/dev/testing/deletion";
 import {
   postForward,
   waitForDispatches,
@@ -247,6 +248,26 @@ it("opens a preview of the PDF", async () => {
 
   await waitFor(() => expect(openedFiles.length).toBe(1));
   expect((await readPdf(openedFiles[0].bytes)).text).toContain("Crack in beam");
+});
+
+it("downloads a sent PDF again after its assignee's data is deleted", async () => {
+  await forwardFromAnotherPhone(
+    await createUrgentNote({ assigneeId: team.responsible.id }),
+  );
+  const { openedFiles } = (await openNote()).device.documents;
+  await pressControl("BA-01 - 1 - Crack in beam.pdf");
+  await waitFor(() => expect(openedFiles.length).toBe(1));
+  await deleteUser(server, team.responsible);
+  await waitFor(() =>
+    expect(screen.queryByText(/Rosa Responsible/)).not.toBeOnTheScreen(),
+  );
+
+  await pressControl("BA-01 - 1 - Crack in beam.pdf");
+
+  await waitFor(() => expect(openedFiles.length).toBe(2));
+  expect((await readPdf(openedFiles[1].bytes)).text).toContain(
+    "Assignee Former member",
+  );
 });
 
 it("offers no Forward to the responsible role", async () => {

@@ -2,9 +2,9 @@ import { IconButton } from "@app/components/IconButton";
 import { useProject } from "@app/context/ProjectContext";
 import { useSession } from "@app/context/SessionContext";
 import { useAction } from "@app/hooks/useAction";
-import { downloadMedia } from "@app/storage/downloadMedia";
+import { useCollection } from "@app/hooks/useReplica";
+import { downloadPdf, PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import { getProjectMediaDirectory } from "@app/storage/paths";
-import { sanitizeFileName } from "@chalkline/common/format/fileNames";
 import { getMediaId } from "@chalkline/common/schemas/media";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,18 +19,21 @@ export const PdfAttachment = ({
   name: string;
 }): ReactNode => {
   const { t } = useTranslation();
-  const {
-    api,
-    device: { files, documents },
-  } = useSession();
+  const session = useSession();
   const { project } = useProject();
+  const deletedMemberCount = useCollection("memberships").filter(
+    ({ invitedEmail }) => invitedEmail === null,
+  ).length;
 
   const fileAction = useAction(async (method: "openFile" | "shareFile") => {
-    // Viewers go by the extension, which an uploaded name may lack.
-    const fileName = sanitizeFileName(name.replace(/(\.pdf)?$/i, ".pdf"));
-    const path = `${getProjectMediaDirectory(project.id)}/${getMediaId(mediaUrl)}/${fileName}`;
-    await downloadMedia({ api, files, mediaUrl, path });
-    await documents[method](path, "application/pdf");
+    const path = await downloadPdf(session, {
+      url: mediaUrl,
+      directory: `${getProjectMediaDirectory(project.id)}/${getMediaId(mediaUrl)}`,
+      name,
+      // After a member's deletion, the server renders a PDF again under the same URL.
+      revision: deletedMemberCount,
+    });
+    await session.device.documents[method](path, PDF_MIME_TYPE);
   }, "toast");
 
   return (

@@ -1,5 +1,6 @@
 import type { AppSession } from "@app/app/session";
 import type { Documents, PickedDocument } from "@app/device/services";
+import { PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import { getPendingDirectory } from "@app/storage/paths";
 import {
   RefusalError,
@@ -24,7 +25,7 @@ export interface PickedPdf extends PickedDocument {
 export const pickPdf = async (
   documents: Documents,
 ): Promise<PickedPdf | null> => {
-  const pdf = await documents.pickDocument(["application/pdf"]);
+  const pdf = await documents.pickDocument([PDF_MIME_TYPE]);
   if (!pdf) return null;
   if (pdf.byteCount > MAX_ATTACHMENT_BYTES) {
     throw new RefusalError({

@@ -3,10 +3,9 @@ import { ListRow } from "@app/components/ListRow";
 import { useSession } from "@app/context/SessionContext";
 import { useAction } from "@app/hooks/useAction";
 import { useIsOnline, useOutbox } from "@app/hooks/useReplica";
-import { downloadMedia } from "@app/storage/downloadMedia";
+import { downloadPdf, PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import { getProjectMediaDirectory } from "@app/storage/paths";
 import { getSyncState } from "@chalkline/common/client/outbox/syncState";
-import { sanitizeFileName } from "@chalkline/common/format/fileNames";
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,10 +14,7 @@ import { ActivityIndicator } from "react-native-paper";
 /** Opens the PDF as the server would send it now. */
 export const PdfPreviewCard = ({ note }: { note: Note }): ReactNode => {
   const { t } = useTranslation();
-  const {
-    api,
-    device: { files, documents },
-  } = useSession();
+  const session = useSession();
   const isOnline = useIsOnline();
   const isSynced = useOutbox(
     ({ entries }) => getSyncState(entries, note.id) === "synced",
@@ -29,16 +25,13 @@ export const PdfPreviewCard = ({ note }: { note: Note }): ReactNode => {
   );
 
   const preview = useAction(async () => {
-    const directory = `${getProjectMediaDirectory(note.projectId)}/forward-preview`;
-    const path = `${directory}/${sanitizeFileName(`${note.title}.pdf`)}`;
-    await files.deleteDirectory(directory);
-    await downloadMedia({
-      api,
-      files,
-      mediaUrl: `/notes/${note.id}/pdf`,
-      path,
+    const path = await downloadPdf(session, {
+      url: `/notes/${note.id}/pdf`,
+      directory: `${getProjectMediaDirectory(note.projectId)}/forward-preview`,
+      name: note.title,
+      revision: Date.now(),
     });
-    await documents.openFile(path, "application/pdf");
+    await session.device.documents.openFile(path, PDF_MIME_TYPE);
   }, "toast");
 
   return (
