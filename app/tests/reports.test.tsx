@@ -202,4 +202,21 @@ describe("the reports list", () => {
 
     expect(await takePdf(phone.device.documents.openedFiles)).toEqual(pdf);
   });
+
+  it("keeps an offline report's PDF when another is generated", async () => {
+    const phone = await launchAsInspector(await createReportSite(server));
+    await disconnectPhone(phone);
+    await pressControl("Report from filter");
+    await pressControl("Share PDF");
+    await takePdf(phone.device.documents.sharedFiles);
+    phone.device.clockOffsetMs = 60_000;
+
+    await pressControl("Share PDF");
+    await takePdf(phone.device.documents.sharedFiles);
+
+    await pressControl("Reports");
+    expect(
+      await screen.findAllByText(/^Report .* - Block A\.pdf$/),
+    ).toHaveLength(2);
+  });
 });

@@ -285,4 +285,19 @@ describe("autosave", () => {
       conclusion,
     });
   });
+
+  it("keeps a newer version's rewording of another note", async () => {
+    const remoteOverrides = { [randomUUID()]: { title: "Theirs" } };
+    const localOverrides = { [randomUUID()]: { title: "Mine" } };
+    await patchReport(team.manager, { noteOverrides: remoteOverrides });
+    autosave.edit(() => ({ noteOverrides: localOverrides }));
+    await waitUntil(() => autosave.store.getState().refusal);
+
+    await autosave.reload("keep");
+
+    expect((await getReport(team.manager, report.id)).noteOverrides).toEqual({
+      ...remoteOverrides,
+      ...localOverrides,
+    });
+  });
 });

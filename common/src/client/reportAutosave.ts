@@ -1,5 +1,6 @@
 import isEqual from "fast-deep-equal";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { rebaseReportChanges } from "../rules/rebaseReportChanges";
 import type { ErrorBody } from "../schemas/errors";
 import {
   reportContentSchema,
@@ -134,7 +135,10 @@ export const createReportAutosave = (
     reload: async (unsavedChanges) => {
       const savedReport = await fetchReport(api, report.id);
       const state = store.getState();
-      const changes = unsavedChanges === "keep" ? state.changes : {};
+      const changes =
+        unsavedChanges === "keep"
+          ? rebaseReportChanges(state.changes, state.savedReport, savedReport)
+          : {};
       store.setState({
         savedReport,
         content: { ...savedReport, ...changes },

@@ -11,6 +11,7 @@ import { RefusalError, TransientError } from "./errors";
 
 const MIN_POLL_INTERVAL_MS = 200;
 const MAX_POLL_INTERVAL_MS = 1_000;
+const POLL_INTERVAL_STEP_MS = 20;
 const RENDER_TIMEOUT_MS = 10 * 60_000;
 
 export type RenderedReport = Report & { pdfUrl: string };
@@ -93,7 +94,7 @@ export const requestReportPdf = async (
   const deadline = Date.now() + RENDER_TIMEOUT_MS;
 
   let report = await startRendering();
-  for (let pollCount = 1; Date.now() < deadline; pollCount += 1) {
+  for (let pollCount = 0; Date.now() < deadline; pollCount += 1) {
     const { pdfUrl, pdfState } = report;
     if (pdfUrl) return { ...report, pdfUrl };
     if (pdfState === "failed")
@@ -104,7 +105,10 @@ export const requestReportPdf = async (
     await new Promise<void>((resolve) =>
       setTimeout(
         resolve,
-        Math.min(pollCount * MIN_POLL_INTERVAL_MS, MAX_POLL_INTERVAL_MS),
+        Math.min(
+          MIN_POLL_INTERVAL_MS + pollCount * POLL_INTERVAL_STEP_MS,
+          MAX_POLL_INTERVAL_MS,
+        ),
       ),
     );
     // `none` means that an edit cancelled the rendering.

@@ -6,6 +6,7 @@ import { SEVERITIES, STATUSES, type Note } from "../schemas/records/notes";
 import type { Stats } from "../stats/computeStats";
 import { groupByStatus } from "../stats/groupNotes";
 import type { Block, TextSpan } from "./blocks";
+import { groupRows } from "./layout";
 import {
   buildSeveritySpan,
   buildUserSpan,
@@ -93,12 +94,12 @@ export const buildRegisterTable = (
     type: "table",
     columns: [
       { label: t("reports.document.noteNumber"), weight: 9 },
-      { label: t("reports.document.note"), weight: 25 },
-      { label: t("common.fields.stage"), weight: 16 },
+      { label: t("reports.document.note"), weight: 24 },
+      { label: t("common.fields.stage"), weight: 18 },
       { label: t("common.fields.severity"), weight: 11 },
       { label: t("common.fields.status"), weight: 12 },
       { label: t("common.fields.assignee"), weight: 15 },
-      { label: t("common.fields.dueDate"), weight: 14 },
+      { label: t("common.fields.dueDate"), weight: 13 },
     ],
     rows: notes.map((note) => {
       const stage = note.stageId && records.get("stages", note.stageId);
@@ -117,23 +118,10 @@ export const buildRegisterTable = (
 
 const buildCitationRows = (citation: string, notes: Note[]): TextSpan[][][] => {
   const labels = notes.map((note) => formatNoteNumber(note) || note.title);
-  const rows: TextSpan[][][] = [];
-  for (
-    let index = 0;
-    index < labels.length;
-    index += MAX_NOTES_PER_CITATION_ROW
-  )
-    rows.push([
-      [{ text: citation }],
-      [
-        {
-          text: labels
-            .slice(index, index + MAX_NOTES_PER_CITATION_ROW)
-            .join(", "),
-        },
-      ],
-    ]);
-  return rows;
+  return groupRows(labels, MAX_NOTES_PER_CITATION_ROW).map((rowLabels) => [
+    [{ text: citation }],
+    [{ text: rowLabels.join(", ") }],
+  ]);
 };
 
 /** Lists each cited edition once, with the notes that cite it. A template is no citation. */

@@ -110,6 +110,7 @@
   overflow-wrap: anywhere;
 }
 .photo-choice {
+  align-self: flex-end;
   display: grid;
   gap: 6px;
   font-size: 13px;

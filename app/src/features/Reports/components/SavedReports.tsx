@@ -9,6 +9,10 @@ import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getReportDirectory, PDF_MIME_TYPE } from "../services/reportFiles";
 
+/** Sorts "Report 10" before "Report 9". */
+const compareNewestFirst = (a: string, b: string): number =>
+  b.localeCompare(a, undefined, { numeric: true });
+
 /** The PDFs that are on the phone, for when the server cannot be reached. */
 export const SavedReports = (): ReactNode => {
   const { t } = useTranslation();
@@ -30,7 +34,7 @@ export const SavedReports = (): ReactNode => {
   return (
     <Section title={t("reports.list.savedCopies")}>
       <Card isPadded={false}>
-        {[...paths].sort().map((path) => (
+        {[...paths].sort(compareNewestFirst).map((path) => (
           <ListRow
             key={path}
             icon="file-pdf-box"

@@ -6,6 +6,10 @@ import {
 } from "@chalkline/common/client/errors";
 import { createReport } from "@chalkline/common/client/reports";
 import { buildReportDocument } from "@chalkline/common/documents/buildReportDocument";
+import {
+  formatReportFileName,
+  formatUnnumberedFileName,
+} from "@chalkline/common/format/reports";
 import { listReportPhotos } from "@chalkline/common/rules/reports";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import {
@@ -16,7 +20,7 @@ import { getTranslator } from "@chalkline/common/translations/i18n";
 import { renderHtml } from "./renderHtml";
 import {
   fetchReportFile,
-  getReportPath,
+  getReportDirectory,
   type ReportProgress,
 } from "./reportFiles";
 import {
@@ -89,13 +93,19 @@ const printOnPhone = async (
 
   onProgress({ step: "print" });
   const reportNumber = await requestReportNumber(session, generation);
+  const t = getTranslator(language);
+  const now = device.getNow();
   const document = buildReportDocument(
-    { records, project, language, t: getTranslator(language) },
+    { records, project, language, t },
     { ...content, filter, reportNumber, createdBy: userId, issuedBy: null },
-    device.getNow(),
+    now,
   );
   const uri = await device.printToPdf(renderHtml(document, images));
-  const path = getReportPath(project, reportNumber, language);
+  const fileName =
+    reportNumber === null
+      ? formatUnnumberedFileName(project, now, t)
+      : formatReportFileName(project, reportNumber, t);
+  const path = `${getReportDirectory(project.id)}/${fileName}`;
   await device.files.importFile(uri, path).catch(throwStorageError);
   return path;
 };

@@ -67,6 +67,8 @@ th, td { padding: ${CELL_PADDING}pt; border-bottom: 0.5pt solid ${colors.divider
 th { ${formatTextStyle(TEXT_STYLES.columnLabel)} background: ${colors.background}; }
 td { ${formatTextStyle(TEXT_STYLES.cell)} }
 tr, .facts, .photos { break-inside: avoid; }
+/* Chromium prints the top edge of a photo that starts a page on the previous page too. */
+.photos { padding-top: 2pt; }
 .frame { position: relative; display: flex; align-items: center; justify-content: center; background: ${colors.background}; }
 .frame img, .frame svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
 figcaption { margin-top: 4pt; }

@@ -10,6 +10,7 @@ import type {
 import {
   getPrintedSize,
   groupFactRows,
+  groupRows,
 } from "@chalkline/common/documents/layout";
 import { COLUMN_GAP, CONTENT_WIDTH } from "@chalkline/common/documents/styles";
 import { getMarkupStrokes } from "@chalkline/common/photos/markup";
@@ -88,10 +89,10 @@ const renderPhotos = (
   const figures = photos.map((photo) =>
     renderPhoto(photo, columnCount, images),
   );
-  let html = `<h4>${escapeHtml(title)}</h4>`;
-  for (let index = 0; index < figures.length; index += columnCount)
-    html += `<div class="photos">${figures.slice(index, index + columnCount).join("")}</div>`;
-  return html;
+  const rows = groupRows(figures, columnCount).map(
+    (row) => `<div class="photos">${row.join("")}</div>`,
+  );
+  return `<h4>${escapeHtml(title)}</h4>${rows.join("")}`;
 };
 
 const renderBlock = (block: Block, images: InlineImages): string => {

@@ -3,7 +3,6 @@ import { downloadMedia } from "@app/storage/downloadMedia";
 import { getProjectMediaDirectory } from "@app/storage/paths";
 import { requestReportPdf } from "@chalkline/common/client/reports";
 import { formatReportFileName } from "@chalkline/common/format/reports";
-import type { Language } from "@chalkline/common/schemas/account";
 import { getMediaId } from "@chalkline/common/schemas/media";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import { getTranslator } from "@chalkline/common/translations/i18n";
@@ -20,16 +19,12 @@ export interface ReportProgress {
 export const getReportDirectory = (projectId: string): string =>
   `${getProjectMediaDirectory(projectId)}/reports`;
 
-export const getReportPath = (
-  project: Project,
-  reportNumber: number | null,
-  language: Language,
-): string =>
-  `${getReportDirectory(project.id)}/${formatReportFileName(project, reportNumber, getTranslator(language))}`;
-
-/** Has the server render a stored report, and returns the path of its PDF on the phone. */
+/**
+ * Has the server render a stored report, and returns the path of its PDF on the phone.
+ * Always downloads, because a user's data deletion changes a PDF under the same URL.
+ */
 export const fetchReportFile = async (
-  { api, device: { files, storage } }: AppSession,
+  { api, device: { files } }: AppSession,
   project: Project,
   reportId: string,
   onProgress: (progress: ReportProgress) => void,
@@ -39,13 +34,12 @@ export const fetchReportFile = async (
     api,
     reportId,
   );
-  const path = getReportPath(project, reportNumber, language);
-  const urlKey = `reportPdfUrl/${reportId}`;
-  if (
-    (await storage.getItem(urlKey)) === pdfUrl &&
-    (await files.getByteCount(path)) !== null
-  )
-    return path;
+  const fileName = formatReportFileName(
+    project,
+    reportNumber,
+    getTranslator(language),
+  );
+  const path = `${getReportDirectory(project.id)}/${fileName}`;
 
   // The earlier copy stays available until the download is complete.
   const downloadPath = `${getProjectMediaDirectory(project.id)}/${getMediaId(pdfUrl)}`;
@@ -59,6 +53,5 @@ export const fetchReportFile = async (
     },
   });
   await files.moveFile(downloadPath, path);
-  await storage.setItem(urlKey, pdfUrl);
   return path;
 };

@@ -37,11 +37,10 @@ export const findLocalPhotos = async (
   { photoCache }: AppSession,
   photos: NotePhoto[],
 ): Promise<NotePhoto[]> => {
-  const localPhotos: NotePhoto[] = [];
-  for (const photo of photos) {
-    if (await photoCache.findPhoto(photo, "print")) localPhotos.push(photo);
-  }
-  return localPhotos;
+  const paths = await Promise.all(
+    photos.map((photo) => photoCache.findPhoto(photo, "print")),
+  );
+  return photos.filter((_, index) => paths[index] !== null);
 };
 
 /** A photo taken on this phone exists only as its original, which is shrunk first. */
