@@ -13,6 +13,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link, useLocation } from "react-router-dom";
 
+/** Shows two lines of `text`, and `fullText` under the pointer. */
+const TextCell = ({
+  text,
+  fullText = text,
+}: {
+  text: string;
+  fullText?: string;
+}): ReactNode => (
+  <td title={fullText}>
+    <span className="clamped-cell">{text}</span>
+  </td>
+);
+
 export const NoteRow = ({ note }: { note: Note }): ReactNode => {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -32,17 +45,22 @@ export const NoteRow = ({ note }: { note: Note }): ReactNode => {
       <td>
         <StatusLabel status={note.status} />
       </td>
-      <td title={formatStagePath(records, note.stageId, t)}>
-        {stage && formatStageLabel(stage)}
-      </td>
-      <td>{note.location}</td>
-      <td>{note.assigneeId && formatUserName(records, note.assigneeId, t)}</td>
       <td className="nowrap">
         {note.dueDate && formatDate(note.dueDate, language)}
         {isOverdue(note, getDateInZone(now, timeZone)) && (
           <p className="error-text">{t("web.notes.overdue")}</p>
         )}
       </td>
+      <TextCell
+        text={
+          note.assigneeId ? formatUserName(records, note.assigneeId, t) : ""
+        }
+      />
+      <TextCell
+        text={stage ? formatStageLabel(stage) : ""}
+        fullText={formatStagePath(records, note.stageId, t)}
+      />
+      <TextCell text={note.location ?? ""} />
       <td className="nowrap">
         {formatDate(getDateInZone(note.createdAt, timeZone), language)}
       </td>

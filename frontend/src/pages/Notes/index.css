@@ -11,3 +11,13 @@
 .note-title {
   min-width: 220px;
 }
+
+@media screen {
+  .clamped-cell {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    min-width: 88px;
+    overflow: hidden;
+  }
+}

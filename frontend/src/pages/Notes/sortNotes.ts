@@ -13,10 +13,10 @@ export const COLUMNS = [
   "title",
   "severity",
   "status",
+  "dueDate",
+  "assignee",
   "stage",
   "location",
-  "assignee",
-  "dueDate",
   "createdAt",
 ] as const;
 export type Column = (typeof COLUMNS)[number];
