@@ -3,6 +3,7 @@ import { subDays } from "date-fns/subDays";
 import { requireSuccess } from "../testing/http";
 import { addMember, createProject } from "../testing/projects";
 import type { ServerControl, TestUser } from "../testing/serverControl";
+import { seedConversations } from "./conversations";
 import { seedDemoLibrary } from "./library";
 import { DEMO_LOGINS, DEMO_PASSWORD } from "./logins";
 import { seedNotes } from "./notes";
@@ -49,5 +50,12 @@ export const seedDemoSite = async (server: ServerControl): Promise<void> => {
     contractors,
     stages: await seedSchedule(manager, projectId),
     libraryItems: await seedDemoLibrary(manager, projectId),
+  });
+  await seedConversations({
+    serverUrl: server.url,
+    projectId,
+    manager,
+    inspector,
+    contractors,
   });
 };

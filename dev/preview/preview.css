@@ -20,3 +20,7 @@
   display: flex;
   gap: 8px;
 }
+
+#root {
+  overflow: clip;
+}
