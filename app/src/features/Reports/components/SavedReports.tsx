@@ -4,10 +4,11 @@ import { Section } from "@app/components/Section";
 import { useProject } from "@app/context/ProjectContext";
 import { useDevice } from "@app/context/RuntimeContext";
 import { useAction } from "@app/hooks/useAction";
+import { PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { getReportDirectory, PDF_MIME_TYPE } from "../services/reportFiles";
+import { getReportDirectory } from "../services/reportFiles";
 
 /** Sorts "Report 10" before "Report 9". */
 const compareNewestFirst = (a: string, b: string): number =>

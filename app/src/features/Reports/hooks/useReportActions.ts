@@ -4,6 +4,7 @@ import { useSession } from "@app/context/SessionContext";
 import { useAction, type Action } from "@app/hooks/useAction";
 import { useLanguage } from "@app/hooks/useLanguage";
 import { useOutbox } from "@app/hooks/useReplica";
+import { PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import type { NoteFilter } from "@chalkline/common/schemas/noteFilter";
 import {
   createReportRequestSchema,
@@ -14,7 +15,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as createUuid } from "uuid";
 import { generateReportPdf } from "../services/generateReportPdf";
-import { PDF_MIME_TYPE, type ReportProgress } from "../services/reportFiles";
+import type { ReportProgress } from "../services/reportFiles";
 
 interface ReportActions {
   sharing: Action;

@@ -6,6 +6,7 @@ import { SkeletonList } from "@app/components/SkeletonList";
 import { useProject } from "@app/context/ProjectContext";
 import { useSession } from "@app/context/SessionContext";
 import { useAction } from "@app/hooks/useAction";
+import { PDF_MIME_TYPE } from "@app/storage/downloadPdf";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { describeError } from "@chalkline/common/translations/describeError";
 import { useNavigation } from "@react-navigation/native";
@@ -17,11 +18,7 @@ import { QueuedReportCard, ReportCard } from "../components/ReportCard";
 import { ReportProgressBar } from "../components/ReportProgressBar";
 import { SavedReports } from "../components/SavedReports";
 import { useReports } from "../hooks/useReports";
-import {
-  fetchReportFile,
-  PDF_MIME_TYPE,
-  type ReportProgress,
-} from "../services/reportFiles";
+import { fetchReportFile, type ReportProgress } from "../services/reportFiles";
 
 export const ReportsListScreen = (): ReactNode => {
   const { t } = useTranslation();

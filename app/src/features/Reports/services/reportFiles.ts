@@ -7,8 +7,6 @@ import { getMediaId } from "@chalkline/common/schemas/media";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import { getTranslator } from "@chalkline/common/translations/i18n";
 
-export const PDF_MIME_TYPE = "application/pdf";
-
 export interface ReportProgress {
   step: "sync" | "photos" | "print" | "render" | "download";
   /** From 0 to 1; left out when the step's length is unknown. */
