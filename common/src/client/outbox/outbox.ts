@@ -118,8 +118,9 @@ export const createOutbox = (
             changedEntries.push(updatedEntry);
           }
         }
-        await Promise.all(changedEntries.map(writeEntry));
+        // Deleting first frees space for the writes on a full disk.
         if (deletedKeys.length > 0) await storage.multiRemove(deletedKeys);
+        await Promise.all(changedEntries.map(writeEntry));
         store.setState({ entries });
       }),
   };
