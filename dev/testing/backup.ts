@@ -31,6 +31,7 @@ export const createBackup = async (
     maintenanceUrl.pathname = "postgres";
     await runCommand("pg_restore", [
       "--clean",
+      "--if-exists",
       "--create",
       `--dbname=${maintenanceUrl.href}`,
       dumpPath,
