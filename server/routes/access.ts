@@ -7,7 +7,8 @@ import type {
 } from "@chalkline/common/schemas/records/projects";
 import { and, eq, or, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { findRecord, selectRecordRows } from "../database/readRecords";
+import { cachePreparedQuery } from "../database/preparedQuery";
+import { findRecord } from "../database/readRecords";
 import { IS_MEMBERSHIP, records } from "../database/schema/records";
 import { HttpError } from "./errors";
 
@@ -19,6 +20,26 @@ export interface ProjectAccess {
 
 type Permission = (actor: Actor) => boolean;
 
+const getAccessQuery = cachePreparedQuery((database) =>
+  database
+    .select({ collection: records.collection, record: records.data })
+    .from(records)
+    .where(
+      or(
+        and(
+          eq(records.id, sql.placeholder("projectId")),
+          eq(records.collection, "projects"),
+        ),
+        and(
+          IS_MEMBERSHIP,
+          sql`data->>'userId' = ${sql.placeholder("userId")}`,
+          eq(records.scopeId, sql.placeholder("projectId")),
+        ),
+      ),
+    )
+    .prepare("find_project_access"),
+);
+
 /** Returns `null` unless the user is an active member of the project. */
 export const findProjectAccess = async (
   database: Database,
@@ -26,17 +47,7 @@ export const findProjectAccess = async (
   projectId: string,
 ): Promise<ProjectAccess | null> => {
   const { projects: [project] = [], memberships: [actor] = [] } = groupRecords(
-    await selectRecordRows(
-      database,
-      or(
-        and(eq(records.id, projectId), eq(records.collection, "projects")),
-        and(
-          IS_MEMBERSHIP,
-          sql`data->>'userId' = ${userId}`,
-          eq(records.scopeId, projectId),
-        ),
-      ),
-    ),
+    await getAccessQuery(database).execute({ userId, projectId }),
   );
   return project && actor?.status === "active" ? { project, actor } : null;
 };

@@ -32,9 +32,13 @@ interface Client extends Omit<Connection, "send"> {
   isAlive: boolean;
 }
 
-const sendFrame = (socket: WebSocket, frame: string): void => {
+/** Bytes, since `ws` would encode a string once for each socket. */
+const encodeFrame = (event: string, data: object): Buffer =>
+  Buffer.from(JSON.stringify({ event, data }));
+
+const sendFrame = (socket: WebSocket, frame: Buffer): void => {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(frame);
+  else socket.send(frame, { binary: false });
 };
 
 export const createSocketHub = (logger: Logger): SocketHub => {
@@ -61,7 +65,7 @@ export const createSocketHub = (logger: Logger): SocketHub => {
       userId,
       sessionId,
       send: (event, data) => {
-        sendFrame(socket, JSON.stringify({ event, data }));
+        sendFrame(socket, encodeFrame(event, data));
       },
     };
     let lastFrame = Promise.resolve();
@@ -93,7 +97,7 @@ export const createSocketHub = (logger: Logger): SocketHub => {
     },
     hasConnections: () => clientsByUserId.size > 0,
     sendToUsers: (userIds, event, data) => {
-      const frame = JSON.stringify({ event, data });
+      const frame = encodeFrame(event, data);
       for (const userId of userIds) {
         for (const { socket } of clientsByUserId.get(userId) ?? [])
           sendFrame(socket, frame);

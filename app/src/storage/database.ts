@@ -41,6 +41,9 @@ export const createLocalDatabase = (executeSql: ExecuteSql): LocalDatabase => {
   const runTransaction: LocalDatabase["runTransaction"] = (work) =>
     lock.runExclusive(async () => {
       if (!isMigrated) {
+        // A note takes over 1 kB, so the default of 4 kB wastes space and writes.
+        // It applies only to a new file, and before the switch to WAL.
+        await connection.run(sql`pragma page_size = 16384`);
         await connection.run(sql`pragma journal_mode = wal`);
         // 32 MB, so that a large project's primary key stays in memory during a pull.
         await connection.run(sql`pragma cache_size = -32000`);

@@ -40,10 +40,14 @@ export interface RecordEntry {
   record: SyncedRecord;
 }
 
-export const flattenRecords = (records: Records): RecordEntry[] =>
-  COLLECTIONS.flatMap((collection) =>
-    (records[collection] ?? []).map((record) => ({ collection, record })),
-  );
+export const flattenRecords = (records: Records): RecordEntry[] => {
+  const entries: RecordEntry[] = [];
+  for (const collection of COLLECTIONS) {
+    for (const record of records[collection] ?? [])
+      entries.push({ collection, record });
+  }
+  return entries;
+};
 
 /** The inverse of `flattenRecords`. */
 export const groupRecords = (entries: Iterable<RecordEntry>): Records => {
