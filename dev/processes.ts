@@ -28,7 +28,13 @@ const startExpo = (
   stdio: SpawnOptions["stdio"],
 ): ChildProcess =>
   startNodeProcess(
-    [createRequire(import.meta.url).resolve("expo/bin/cli"), "start", ...args],
+    // Expo's CLI calls Promise.withResolvers, which Node 20 lacks.
+    [
+      "--require=core-js/actual/promise/with-resolvers",
+      createRequire(import.meta.url).resolve("expo/bin/cli"),
+      "start",
+      ...args,
+    ],
     {
       cwd: getWorkspaceDirectory(workspace),
       // Expo's CLI otherwise needs the internet, and rewrites tsconfig.json.

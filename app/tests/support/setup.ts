@@ -1,3 +1,5 @@
+// Node 20 lacks Promise.withResolvers.
+import "core-js/actual/promise/with-resolvers";
 import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
 import http from "node:http";
