@@ -22,7 +22,7 @@ export interface ExpoPushMock {
   receiptErrors: Map<string, string>;
   /** Tokens of another Expo project, which no request may mix with the rest. */
   foreignTokens: Set<string>;
-  /** Each send request takes the first, and fails with it. */
+  /** Each send request takes the first, and fails with it unless it is 200. */
   queuedStatuses: number[];
   close: () => Promise<void>;
 }
@@ -65,7 +65,7 @@ export const startExpoPushMock = async (): Promise<ExpoPushMock> => {
           : queuedStatuses.shift();
       const isMixed =
         new Set(messages.map(({ to }) => foreignTokens.has(to))).size > 1;
-      if (status) response.sendStatus(status);
+      if (status && status !== 200) response.sendStatus(status);
       else if (isMixed)
         response
           .status(400)

@@ -28,7 +28,7 @@ export const NOTE_PUSH_JOB = {
     messageId: z.string().optional(),
     pushes: z.array(notePushSchema),
   }),
-  concurrency: 4,
+  concurrency: 2,
 };
 
 interface NoteEvent {

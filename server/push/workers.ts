@@ -1,27 +1,31 @@
 import { formatNoteLabel } from "@chalkline/common/format/notes";
 import { findMembership, getMemberName } from "@chalkline/common/rules/members";
 import type { NotificationTarget } from "@chalkline/common/schemas/push";
+import {
+  groupRecords,
+  type Records,
+} from "@chalkline/common/schemas/records/collections";
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import type {
   Membership,
   Project,
 } from "@chalkline/common/schemas/records/projects";
 import { getTranslator } from "@chalkline/common/translations/i18n";
+import { and, or, sql } from "drizzle-orm";
 import type { z } from "zod";
 import { findMessage, type StoredMessage } from "../chat/readMessages";
 import type { ServerContext } from "../context";
-import {
-  findRecord,
-  isAnyId,
-  listRecords,
-  selectRecords,
-} from "../database/readRecords";
-import { records } from "../database/schema/records";
-import { startJobWorker } from "../queue/jobQueue";
+import type { Database } from "../database/connection";
+import { isAnyId, selectRecordRows } from "../database/readRecords";
+import { IS_MEMBERSHIP, records } from "../database/schema/records";
+import { startBatchWorker, type QueuedJob } from "../queue/jobQueue";
 import { listPushDevices, type PushDevice } from "./devices";
 import { NOTE_PUSH_JOB, type NotePush } from "./notePushes";
+import { MAX_MESSAGES_PER_REQUEST } from "./pushSender";
 import { startReceiptWorker } from "./receipts";
 import { sendPushes, type DevicePush } from "./sendPushes";
+
+type NotePushJob = z.infer<typeof NOTE_PUSH_JOB.schema>;
 
 interface PushSubject {
   project: Project;
@@ -64,61 +68,104 @@ const buildDevicePush = (
   };
 };
 
-const sendNotePushes = async (
-  context: ServerContext,
-  {
-    projectId,
-    actorId,
-    messageId,
-    pushes,
-  }: z.infer<typeof NOTE_PUSH_JOB.schema>,
-): Promise<void> => {
-  const { database } = context;
-  const devices = await listPushDevices(
-    context,
-    pushes.map(({ userId }) => userId),
+/** Loads the projects and notes of `jobs`, and the memberships of their actors and recipients. */
+const loadJobRecords = async (
+  database: Database,
+  jobs: NotePushJob[],
+): Promise<Records> => {
+  const pushes = jobs.flatMap((job) => job.pushes);
+  const projectIds = jobs.map(({ projectId }) => projectId);
+  const noteIds = pushes.map(({ noteId }) => noteId);
+  const userIds = [
+    ...jobs.map(({ actorId }) => actorId),
+    ...pushes.map(({ userId }) => userId),
+  ];
+  return groupRecords(
+    await selectRecordRows(
+      database,
+      or(
+        isAnyId(records.id, [...projectIds, ...noteIds]),
+        and(
+          IS_MEMBERSHIP,
+          sql`data->>'userId' = any(${sql.param(userIds)})`,
+          isAnyId(records.scopeId, projectIds),
+        ),
+      ),
+    ),
   );
-  if (devices.length === 0) return;
+};
 
-  const project = await findRecord(database, "projects", projectId);
+const buildJobPushes = async (
+  database: Database,
+  { projectId, actorId, messageId, pushes }: NotePushJob,
+  { projects = [], notes = [], memberships = [] }: Records,
+  devices: PushDevice[],
+): Promise<DevicePush[]> => {
+  const project = projects.find(({ id }) => id === projectId);
   const message = messageId
     ? await findMessage(database, messageId)
     : undefined;
-  if (!project || (messageId && !message)) return;
-  const memberships = await listRecords(database, "memberships", projectId);
-  const actor = findMembership(memberships, actorId);
-  const notes = await selectRecords(
-    database,
-    "notes",
-    isAnyId(
-      records.id,
-      pushes.map(({ noteId }) => noteId),
-    ),
+  if (!project || (messageId && !message)) return [];
+  const members = memberships.filter(
+    (membership) => membership.projectId === projectId,
   );
+  const actor = findMembership(members, actorId);
 
-  await sendPushes(
+  return pushes.flatMap((push) => {
+    const note = notes.find(({ id }) => id === push.noteId);
+    if (!note || findMembership(members, push.userId)?.status !== "active")
+      return [];
+    return devices
+      .filter(({ user }) => user.id === push.userId)
+      .map((device) =>
+        buildDevicePush(device, push, { project, note, actor, message }),
+      );
+  });
+};
+
+/** Jobs share requests, and complete with theirs, so a failed request repeats no earlier one. */
+const sendNotePushes = async (
+  context: ServerContext,
+  batch: QueuedJob<NotePushJob>[],
+): Promise<void> => {
+  const { database } = context;
+  const jobs = batch.map(({ data }) => data);
+  const devices = await listPushDevices(
     context,
-    pushes.flatMap((push) => {
-      const note = notes.find(({ id }) => id === push.noteId);
-      if (
-        !note ||
-        findMembership(memberships, push.userId)?.status !== "active"
-      )
-        return [];
-      return devices
-        .filter(({ user }) => user.id === push.userId)
-        .map((device) =>
-          buildDevicePush(device, push, { project, note, actor, message }),
-        );
-    }),
+    jobs.flatMap(({ pushes }) => pushes.map(({ userId }) => userId)),
   );
+  if (devices.length === 0) return;
+
+  const jobRecords = await loadJobRecords(database, jobs);
+  const requests: { jobIds: string[]; pushes: DevicePush[] }[] = [];
+  for (const { id, data } of batch) {
+    const pushes = await buildJobPushes(database, data, jobRecords, devices);
+    const request = requests.at(-1);
+    if (
+      request &&
+      request.pushes.length + pushes.length <= MAX_MESSAGES_PER_REQUEST
+    ) {
+      request.jobIds.push(id);
+      request.pushes.push(...pushes);
+    } else {
+      requests.push({ jobIds: [id], pushes });
+    }
+  }
+
+  for (const { jobIds, pushes } of requests) {
+    await sendPushes(context, pushes);
+    await context.jobs.complete(NOTE_PUSH_JOB.name, jobIds);
+  }
 };
 
 export const startPushWorkers = async (
   context: ServerContext,
 ): Promise<void> => {
   await startReceiptWorker(context);
-  await startJobWorker(context, NOTE_PUSH_JOB, (data) =>
-    sendNotePushes(context, data),
+  await startBatchWorker(
+    context,
+    NOTE_PUSH_JOB,
+    MAX_MESSAGES_PER_REQUEST,
+    (batch) => sendNotePushes(context, batch),
   );
 };

@@ -35,6 +35,17 @@ const assignNote = async () => {
   return note;
 };
 
+const addDevices = (deviceCount) =>
+  runQuery(
+    server.databaseUrl,
+    `with added as (
+       insert into sessions (user_id, token_hash, created_at, last_used_at)
+       select $1, gen_random_uuid(), now(), now() from generate_series(1, $2) returning id)
+     insert into devices (session_id, push_token, time_zone, registered_at)
+     select id, 'ExponentPushToken[' || id || ']', 'UTC', now() from added`,
+    [team.responsible.id, deviceCount],
+  );
+
 const readReceiptsNow = async () => {
   await runQuery(
     server.databaseUrl,
@@ -67,15 +78,7 @@ it("sends a high-priority push on the app's channel, with the access token", asy
 });
 
 it("delivers 250 pushes within the limit of 100 per request", async () => {
-  await runQuery(
-    server.databaseUrl,
-    `with added as (
-       insert into sessions (user_id, token_hash, created_at, last_used_at)
-       select $1, gen_random_uuid(), now(), now() from generate_series(1, 249) returning id)
-     insert into devices (session_id, push_token, time_zone, registered_at)
-     select id, 'ExponentPushToken[' || id || ']', 'UTC', now() from added`,
-    [team.responsible.id],
-  );
+  await addDevices(249);
 
   await assignNote();
 
@@ -100,6 +103,15 @@ it("sends again after a 503", async () => {
   await assignNote();
 
   expect(expo.acceptedMessages).toHaveLength(1);
+});
+
+it("repeats only the failed request of a batch of jobs", async () => {
+  await addDevices(59);
+  expo.queuedStatuses.push(200, 503);
+
+  await Promise.all([assignNote(), assignNote()]);
+
+  expect(expo.acceptedMessages).toHaveLength(120);
 });
 
 it("delivers although another token belongs to a different Expo project", async () => {

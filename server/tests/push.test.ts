@@ -107,6 +107,23 @@ describe("assignments", () => {
     ]);
   });
 
+  it("keeps the pushes of two projects apart in one batch of jobs", async () => {
+    const teams = [team, await createTeam(server)];
+    const devices = await Promise.all(
+      teams.map(({ responsible }) => registerDevice(responsible)),
+    );
+
+    const notes = await Promise.all(
+      teams.map(({ inspector, project, responsible }) =>
+        createNote(inspector, project.id, { assigneeId: responsible.id }),
+      ),
+    );
+
+    expect(await Promise.all(devices.map(getPushes))).toMatchObject(
+      notes.map(({ id, projectId }) => [{ data: { projectId, noteId: id } }]),
+    );
+  });
+
   it("sends one push when a sync is repeated", async () => {
     const device = await registerDevice(team.responsible);
     const operation = {

@@ -3,11 +3,12 @@ import type { IncomingMessage } from "node:http";
 import { parseCookie } from "cookie";
 import { subDays } from "date-fns/subDays";
 import { subHours } from "date-fns/subHours";
-import { and, eq, gt, type SQL } from "drizzle-orm";
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { publishEvent } from "../../database/eventBus";
+import { cachePreparedQuery } from "../../database/preparedQuery";
 import { sessions, users, type UserRow } from "../../database/schema/accounts";
 import { HttpError } from "../errors";
 import { hashWithSha256 } from "./hashing";
@@ -88,6 +89,20 @@ const readToken = (
   return token;
 };
 
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(sessions.lastUsedAt, sql.placeholder("usedAfter")),
+      ),
+    )
+    .prepare("find_session"),
+);
+
 /** Identifies the caller by bearer token or cookie; throws 401 without a valid one. */
 export const authenticateRequest = async (
   { database, getNow, publicUrl }: ServerContext,
@@ -97,16 +112,10 @@ export const authenticateRequest = async (
   if (!token)
     throw new HttpError(401, "unauthorized", "The request has no token");
   const now = getNow();
-  const [row] = await database
-    .select({ session: sessions, user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, hashWithSha256(token)),
-        gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_DAYS)),
-      ),
-    );
+  const [row] = await getSessionQuery(database).execute({
+    tokenHash: hashWithSha256(token),
+    usedAfter: subDays(now, SESSION_IDLE_DAYS),
+  });
   if (!row)
     throw new HttpError(
       401,
