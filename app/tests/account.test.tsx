@@ -1,9 +1,9 @@
+import { DARK_COLORS } from "@chalkline/common/theme/colors";
 import { createNote } from "@chalkline/dev/testing/notes";
 import { createProject, createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
-import { DARK_COLORS } from "@chalkline/common/theme/colors";
 import { screen } from "@testing-library/react-native";
 import { addMinutes } from "date-fns/addMinutes";
 import { fillField, launchApp, pressControl, restartApp } from "./support/app";

@@ -1,5 +1,5 @@
-import { getMediaId } from "@chalkline/common/schemas/media";
 import { findMembership, isAssignable } from "@chalkline/common/rules/members";
+import { getMediaId } from "@chalkline/common/schemas/media";
 import type {
   Dispatch,
   FailureReason,

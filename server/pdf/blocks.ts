@@ -1,11 +1,11 @@
 import type { Block, BlockOf } from "@chalkline/common/documents/blocks";
-import type { Content } from "pdfmake/interfaces";
-import { renderPhotoRows, type ImagePaths } from "./photos";
 import {
   BLOCK_GAP,
   HEADING_TOP_MARGINS,
   TEXT_STYLES,
 } from "@chalkline/common/documents/styles";
+import type { Content } from "pdfmake/interfaces";
+import { renderPhotoRows, type ImagePaths } from "./photos";
 import { renderFacts, renderTable } from "./tables";
 import { renderText } from "./text";
 

@@ -2,11 +2,6 @@ import type {
   BlockDocument,
   DocumentHeader,
 } from "@chalkline/common/documents/blocks";
-import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
-import { getTranslator } from "@chalkline/common/translations/i18n";
-import type { Column, Content, TDocumentDefinitions } from "pdfmake/interfaces";
-import { renderBlocks } from "./blocks";
-import type { ImagePaths } from "./photos";
 import {
   COLUMN_GAP,
   CONTENT_WIDTH,
@@ -14,6 +9,11 @@ import {
   PAGE_MARGIN,
   TEXT_STYLES,
 } from "@chalkline/common/documents/styles";
+import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
+import { getTranslator } from "@chalkline/common/translations/i18n";
+import type { Column, Content, TDocumentDefinitions } from "pdfmake/interfaces";
+import { renderBlocks } from "./blocks";
+import type { ImagePaths } from "./photos";
 import { renderText } from "./text";
 
 // Added in pdfmake 0.3.16, which @types/pdfmake does not cover yet.

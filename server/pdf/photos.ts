@@ -2,16 +2,16 @@ import type {
   BlockOf,
   DocumentPhoto,
 } from "@chalkline/common/documents/blocks";
-import { getMarkupStrokes } from "@chalkline/common/photos/markup";
 import { getPrintedSize, groupRows } from "@chalkline/common/documents/layout";
-import type { Size } from "@chalkline/common/photos/size";
-import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
-import type { CanvasElement, Column, Content } from "pdfmake/interfaces";
 import {
   BLOCK_GAP,
   COLUMN_GAP,
   TEXT_STYLES,
 } from "@chalkline/common/documents/styles";
+import { getMarkupStrokes } from "@chalkline/common/photos/markup";
+import type { Size } from "@chalkline/common/photos/size";
+import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
+import type { CanvasElement, Column, Content } from "pdfmake/interfaces";
 import { renderText } from "./text";
 
 /** File paths by media URL. */

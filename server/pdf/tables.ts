@@ -5,8 +5,6 @@ import {
   type TextSpan,
 } from "@chalkline/common/documents/blocks";
 import { groupFactRows } from "@chalkline/common/documents/layout";
-import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
-import type { Content, CustomTableLayout } from "pdfmake/interfaces";
 import {
   BLOCK_GAP,
   CELL_PADDING,
@@ -14,6 +12,8 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from "@chalkline/common/documents/styles";
+import { LIGHT_COLORS as colors } from "@chalkline/common/theme/colors";
+import type { Content, CustomTableLayout } from "pdfmake/interfaces";
 import { renderText } from "./text";
 
 const TABLE_LAYOUT: CustomTableLayout = {

@@ -1,9 +1,9 @@
 import type { TextSpan } from "@chalkline/common/documents/blocks";
+import type { TextStyle } from "@chalkline/common/documents/styles";
 import { SEVERITY_COLORS } from "@chalkline/common/theme/colors";
 import type { ContentText } from "pdfmake/interfaces";
 import { orderLinesVisually } from "./bidi";
 import { splitFontRuns, type FontRun } from "./fonts";
-import type { TextStyle } from "@chalkline/common/documents/styles";
 import { splitParagraphs, wrapParagraph } from "./wrapText";
 
 const CHIP_PADDING = "\u00A0\u00A0";

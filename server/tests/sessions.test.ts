@@ -1,6 +1,6 @@
 import { once } from "node:events";
-import { createHttpClient } from "@chalkline/dev/testing/http";
 import { runQuery } from "@chalkline/dev/database";
+import { createHttpClient } from "@chalkline/dev/testing/http";
 import { startTestServer } from "@chalkline/dev/testing/server";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { openTestSocket } from "@chalkline/dev/testing/socket";

@@ -3,8 +3,11 @@ import { Piscina } from "piscina";
 
 const MAX_THREADS = 4;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
-// Half of Node 24's default, which one report fills. Unlike a heap limit, it fails no task.
-const MAX_YOUNG_GENERATION_MB = 96;
+// Below V8's defaults, so that it collects sooner. A report of 2,000 full-length notes fits.
+const RESOURCE_LIMITS = {
+  maxYoungGenerationSizeMb: 48,
+  maxOldGenerationSizeMb: 1_536,
+};
 
 /** Runs CPU-bound work off the request thread. */
 export interface WorkerPool {
@@ -24,7 +27,7 @@ export const createWorkerPool = (
     // One core stays free for requests.
     maxThreads: Math.min(MAX_THREADS, Math.max(2, availableParallelism() - 1)),
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB },
+    resourceLimits: RESOURCE_LIMITS,
   });
   return {
     run: <Output>(workerName: string, input: unknown) =>

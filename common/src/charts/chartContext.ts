@@ -8,7 +8,6 @@ import { filterNotes, type FilterContext } from "../search/filterNotes";
 import type { Stats } from "../stats/computeStats";
 import { getTranslator } from "../translations/i18n";
 import type { Chart, ChartRow, Mark } from "./chart";
-import type { Fill } from "./fills";
 import { PLAIN_FILL } from "./series";
 
 export const OPEN_CRITERIA: NoteFilter = { statuses: ["open", "in_progress"] };
@@ -90,7 +89,7 @@ export const createChart = (
 export const createUnsplitRow = (
   key: string,
   total: Mark,
-  fill: Fill = PLAIN_FILL,
+  fill = PLAIN_FILL,
 ): ChartRow => ({
   key,
   label: total.label,

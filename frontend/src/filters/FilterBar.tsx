@@ -1,13 +1,13 @@
 import {
-  listAssigneeOptions,
-  listCitedItemOptions,
-  listStageOptions,
-} from "@chalkline/common/search/filterOptions";
-import {
   NOTE_SHORTCUTS,
   type NoteFilter,
 } from "@chalkline/common/schemas/noteFilter";
 import { SEVERITIES, STATUSES } from "@chalkline/common/schemas/records/notes";
+import {
+  listAssigneeOptions,
+  listCitedItemOptions,
+  listStageOptions,
+} from "@chalkline/common/search/filterOptions";
 import { useProject } from "@web/context/ProjectContext";
 import { X } from "lucide-react";
 import {

@@ -55,7 +55,7 @@ export const FilterMenu = <Value extends string | null>({
       {isOpen && (
         <div
           className="filter-options card"
-          style={opensLeftward ? { right: 0 } : { left: 0 }}
+          data-opens-leftward={opensLeftward}
           role="group"
           aria-label={label}
         >

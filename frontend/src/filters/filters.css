@@ -39,3 +39,6 @@
 .filter-options label:hover {
   background: var(--background);
 }
+.filter-options[data-opens-leftward="true"] {
+  right: 0;
+}

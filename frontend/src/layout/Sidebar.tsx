@@ -1,8 +1,8 @@
 import { canInspect } from "@chalkline/common/rules/permissions";
-import { useReplica, useSession } from "@web/context/SessionContext";
-import { useAction } from "@web/hooks/useAction";
 import { Field } from "@web/components/Field";
 import { Notice } from "@web/components/Notice";
+import { useReplica, useSession } from "@web/context/SessionContext";
+import { useAction } from "@web/hooks/useAction";
 import { signOut } from "@web/services/session";
 import { THEME_CHOICES, useThemeStore } from "@web/services/theme";
 import {

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
 import { CircleCheck } from "lucide-react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router-dom";
 

@@ -14,11 +14,11 @@ import type { LibrarySearchResult } from "@chalkline/common/search/searchLibrary
 import { Notice } from "@web/components/Notice";
 import { useProject } from "@web/context/ProjectContext";
 import { useUrlFilter } from "@web/filters/useUrlFilter";
+import { useLanguage } from "@web/services/language";
 import { Paperclip, X } from "lucide-react";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router-dom";
-import { useLanguage } from "@web/services/language";
 import { HighlightedText } from "./HighlightedText";
 import { ItemActions } from "./ItemActions";
 import { ItemLabels } from "./ItemLabels";

@@ -1,4 +1,3 @@
-import { NewReportButton } from "../Reports/NewReportButton";
 import { filterNotes } from "@chalkline/common/search/filterNotes";
 import { EmptyState } from "@web/components/EmptyState";
 import { Page } from "@web/components/Page";
@@ -8,6 +7,7 @@ import { useUrlFilter } from "@web/filters/useUrlFilter";
 import { ClipboardList } from "lucide-react";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NewReportButton } from "../Reports/NewReportButton";
 import { NotesTable } from "./NotesTable";
 import "./index.css";
 

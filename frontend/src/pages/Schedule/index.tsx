@@ -5,9 +5,9 @@ import {
 } from "@chalkline/common/schedule/timeline";
 import { toggleValue } from "@chalkline/common/search/toggleValue";
 import { EmptyState } from "@web/components/EmptyState";
+import { Notice } from "@web/components/Notice";
 import { Page } from "@web/components/Page";
 import { useProject } from "@web/context/ProjectContext";
-import { Notice } from "@web/components/Notice";
 import { CalendarDays } from "lucide-react";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

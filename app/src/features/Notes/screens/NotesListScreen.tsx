@@ -1,10 +1,10 @@
-import { PermissionPrompt } from "@app/features/Notifications/components/PermissionPrompt";
 import { Button } from "@app/components/Button";
 import { EmptyState } from "@app/components/EmptyState";
 import { Fab } from "@app/components/Fab";
 import { Screen } from "@app/components/Screen";
 import { SkeletonList } from "@app/components/SkeletonList";
 import { useProject } from "@app/context/ProjectContext";
+import { PermissionPrompt } from "@app/features/Notifications/components/PermissionPrompt";
 import { SyncBanner } from "@app/features/Sync/components/SyncBanner";
 import { useReplica } from "@app/hooks/useReplica";
 import { canInspect } from "@chalkline/common/rules/permissions";

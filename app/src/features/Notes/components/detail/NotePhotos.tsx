@@ -1,5 +1,5 @@
-import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { Section } from "@app/components/Section";
+import { NoteLinks } from "@app/features/Library/components/links/NoteLinks";
 import { useReplica } from "@app/hooks/useReplica";
 import { SPACING } from "@app/theme/metrics";
 import { useSharedStyles } from "@app/theme/useSharedStyles";

@@ -1,11 +1,11 @@
-import { useForwardOffer } from "@app/features/Forward/hooks/useForwardOffer";
-import { LinksField } from "@app/features/Library/components/links/LinksField";
 import { Button } from "@app/components/Button";
 import { FormScreen } from "@app/components/FormScreen";
 import { Notice } from "@app/components/Notice";
 import { showToast } from "@app/components/Toast";
 import { useProject } from "@app/context/ProjectContext";
 import { useDevice } from "@app/context/RuntimeContext";
+import { useForwardOffer } from "@app/features/Forward/hooks/useForwardOffer";
+import { LinksField } from "@app/features/Library/components/links/LinksField";
 import { useAction } from "@app/hooks/useAction";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import type { Draft, DraftFields } from "@chalkline/common/drafts/draft";

@@ -1,5 +1,5 @@
-import { ProjectChatButton } from "@app/features/Chat/components/ProjectChatButton";
 import { IconButton } from "@app/components/IconButton";
+import { ProjectChatButton } from "@app/features/Chat/components/ProjectChatButton";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

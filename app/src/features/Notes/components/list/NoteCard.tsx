@@ -1,5 +1,5 @@
-import { UnreadMark } from "@app/features/Chat/components/UnreadMark";
 import { IconLabel } from "@app/components/IconLabel";
+import { UnreadMark } from "@app/features/Chat/components/UnreadMark";
 import { NoteFailureNotice } from "@app/features/Sync/components/FailureNotice";
 import { useLanguage } from "@app/hooks/useLanguage";
 import { useOutbox, useReplica } from "@app/hooks/useReplica";
