@@ -271,3 +271,19 @@ it("ends a JSON call without a reply as a timeout", async () => {
     }),
   ).rejects.toMatchObject({ code: "timeout" });
 });
+
+it("starts and syncs the other entries when a stored one is damaged", async () => {
+  phone.device.setOnline(false);
+  await saveNewNote(phone, { title: "Intact" });
+  await phone.device.storage.setItem(
+    `outbox/${phone.session.userId}/000000000099`,
+    '{"kind":',
+  );
+
+  await phone.restart();
+  phone.device.setOnline(true);
+  await phone.client.syncNow();
+
+  expect(phone.device.reportedErrors.splice(0)).toHaveLength(1);
+  expect((await pullProject()).notes).toMatchObject([{ title: "Intact" }]);
+});

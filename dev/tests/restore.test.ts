@@ -123,16 +123,14 @@ const runScenario = async () => {
   const index = createRecordIndex(records);
   const downloadPhotos = (noteId: string) =>
     Promise.all(
-      index
-        .getByNote("notePhotos", noteId)
-        .map(
-          async ({ remoteUrl }) =>
-            (
-              await manager.http.get(String(remoteUrl), {
-                responseType: "arraybuffer",
-              })
-            ).data,
-        ),
+      index.getByNote("notePhotos", noteId).map(
+        async ({ remoteUrl }) =>
+          (
+            await manager.http.get(String(remoteUrl), {
+              responseType: "arraybuffer",
+            })
+          ).data,
+      ),
     );
   const noteIds = {
     backedUpId,

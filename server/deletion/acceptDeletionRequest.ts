@@ -151,12 +151,10 @@ export const acceptDeletionRequest = (
       requestedAt: context.getNow(),
       state: "pending",
     } as const;
-    await transaction
-      .insert(deletionRequests)
-      .values({
-        ...request,
-        details: { email, language, deletedOrganizationNames },
-      });
+    await transaction.insert(deletionRequests).values({
+      ...request,
+      details: { email, language, deletedOrganizationNames },
+    });
     await enqueueJob(context, transaction, DELETION_JOB, {
       requestId: request.id,
     });

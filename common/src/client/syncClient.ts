@@ -104,7 +104,7 @@ export const createSyncClient = (options: SyncClientOptions): SyncClient => {
     outbox,
     load: async () => {
       await replicaClient.load();
-      await outbox.load();
+      await outbox.load(options.onError);
     },
     syncNow: async () => {
       const results = await Promise.all([

@@ -27,7 +27,8 @@ type UnnumberedEntry = NewEntry & Pick<OutboxEntry, "projectName" | "queuedAt">;
 export interface Outbox {
   store: StoreApi<OutboxState>;
   getEntries: () => readonly OutboxEntry[];
-  load: () => Promise<void>;
+  /** @param onError - Receives the error of each entry that cannot be parsed. */
+  load: (onError: (error: unknown) => void) => Promise<void>;
   /** Stores the entry in one write; rejects, and queues nothing, when that fails. */
   addEntry: (entry: UnnumberedEntry) => Promise<void>;
   /** Queues entries ahead of all others, under negative sequence numbers. */
@@ -77,11 +78,14 @@ export const createOutbox = (
   return {
     store,
     getEntries,
-    load: async () => {
-      const values = await readValuesByPrefix(storage, keyPrefix);
-      const entries = values
-        .map((value) => outboxEntrySchema.parse(JSON.parse(value)))
-        .sort((a, b) => a.sequence - b.sequence);
+    load: async (onError) => {
+      const entries = await readValuesByPrefix(
+        storage,
+        keyPrefix,
+        outboxEntrySchema,
+        onError,
+      );
+      entries.sort((a, b) => a.sequence - b.sequence);
       lastSequence = Math.max(0, entries.at(-1)?.sequence ?? 0);
       store.setState({ entries });
     },

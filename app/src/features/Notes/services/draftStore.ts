@@ -95,8 +95,11 @@ export const createDraftStore = ({
   return {
     store,
     load: async () => {
-      const drafts = (await readValuesByPrefix(storage, keyPrefix)).map(
-        (json) => draftSchema.parse(JSON.parse(json)),
+      const drafts = await readValuesByPrefix(
+        storage,
+        keyPrefix,
+        draftSchema,
+        device.reportError,
       );
       store.setState(
         new Map([
