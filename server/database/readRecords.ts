@@ -19,19 +19,17 @@ export const isAnyId = (column: PgColumn, ids: string[]): SQL =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 /** Returns the rows that meet `condition`, deleted records included. */
-export const selectRecordRows = (
+export const selectRecordRows = async (
   database: Database,
   condition: SQL | undefined,
-): Promise<RecordRow[]> =>
-  database
-    .select({
-      collection: records.collection,
-      record: records.data,
-      scopeId: records.scopeId,
-      organizationId: records.organizationId,
-    })
-    .from(records)
-    .where(condition);
+): Promise<RecordRow[]> => {
+  const { rows } = await database.execute<
+    RecordRow & Record<string, unknown>
+  >(sql`
+    select collection, data as record, scope_id as "scopeId", organization_id as "organizationId"
+    from records where ${condition}`);
+  return rows;
+};
 
 /** Returns a collection's records that meet `condition`, deleted ones included. */
 export const selectRecords = async <Name extends Collection>(

@@ -6,12 +6,11 @@ import {
   type RecordOf,
   type Records,
 } from "@chalkline/common/schemas/records/collections";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { HttpError } from "../routes/errors";
 import type { Database } from "./connection";
 import { buildNotification } from "./eventBus";
-import { organizations } from "./schema/records";
 
 /** The records with `afterVersion < version <= lastVersion` were committed. */
 export const RECORDS_TOPIC = {
@@ -92,18 +91,17 @@ export const writeRecords = <Result>(
   work: (writer: RecordWriter) => Promise<Result>,
 ): Promise<Result> =>
   database.transaction(async (transaction) => {
-    const [counter] = await transaction
-      .select({ lastVersion: organizations.lastVersion })
-      .from(organizations)
-      .where(eq(organizations.id, organizationId))
-      .for("no key update");
+    const {
+      rows: [counter],
+    } = await transaction.execute<{ last_version: string }>(sql`
+      select last_version from organizations where id = ${organizationId} for no key update`);
     if (!counter)
       throw new HttpError(
         403,
         "not_a_member",
         `organization ${organizationId} does not exist`,
       );
-    let { lastVersion } = counter;
+    let lastVersion = Number(counter.last_version);
 
     const storeRecords = async (records: Records): Promise<Records> => {
       const afterVersion = lastVersion;

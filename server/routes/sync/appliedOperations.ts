@@ -1,31 +1,22 @@
 import type { Operation } from "@chalkline/common/schemas/operations";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import type { OperationResult } from "@chalkline/common/schemas/sync";
-import { and, eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Database } from "../../database/connection";
-import { isAnyId } from "../../database/readRecords";
-import { appliedOperations } from "../../database/schema/records";
 
 export type ConfirmedResult = Exclude<OperationResult, { status: "rejected" }>;
 
 /** Returns the results of those `operations` that an earlier request committed. */
-export const loadEarlierResults = (
+export const loadEarlierResults = async (
   database: Database,
   projectId: string,
   operations: Operation[],
-): Promise<ConfirmedResult[]> =>
-  database
-    .select({ id: appliedOperations.id, status: appliedOperations.status })
-    .from(appliedOperations)
-    .where(
-      and(
-        isAnyId(
-          appliedOperations.id,
-          operations.map(({ id }) => id),
-        ),
-        eq(appliedOperations.projectId, projectId),
-      ),
-    );
+): Promise<ConfirmedResult[]> => {
+  const { rows } = await database.execute<ConfirmedResult>(sql`
+    select id, status from applied_operations
+    where id = any(${sql.param(operations.map(({ id }) => id))}::uuid[]) and project_id = ${projectId}`);
+  return rows;
+};
 
 export const storeResults = async (
   transaction: Database,

@@ -10,7 +10,7 @@ import type { OperationResult } from "@chalkline/common/schemas/sync";
 import { sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
-import { noteCounters, noteVersions } from "../../database/schema/records";
+import { noteVersions } from "../../database/schema/records";
 import { writeRecords } from "../../database/writeRecords";
 import { enqueueNoteChangePushes } from "../../push/noteChangePushes";
 import type { ProjectAccess } from "../access";
@@ -33,20 +33,14 @@ const assignNoteNumbers = async (
     ({ noteNumber }) => noteNumber === null,
   ).length;
   if (newNoteCount === 0) return notes;
-  const [counter] = await transaction
-    .insert(noteCounters)
-    .values({
-      projectId: project.id,
-      organizationId: project.organizationId,
-      lastNoteNumber: newNoteCount,
-    })
-    .onConflictDoUpdate({
-      target: noteCounters.projectId,
-      set: {
-        lastNoteNumber: sql`${noteCounters.lastNoteNumber} + ${newNoteCount}`,
-      },
-    })
-    .returning();
+  const {
+    rows: [counter],
+  } = await transaction.execute<{ lastNoteNumber: number }>(sql`
+    insert into note_counters (project_id, organization_id, last_note_number)
+    values (${project.id}, ${project.organizationId}, ${newNoteCount})
+    on conflict (project_id) do update
+    set last_note_number = note_counters.last_note_number + excluded.last_note_number
+    returning last_note_number as "lastNoteNumber"`);
   assert(counter);
   let nextNumber = counter.lastNoteNumber - newNoteCount + 1;
   return notes.map((note) =>
