@@ -50,22 +50,31 @@ export const createAlertFormatter = (
   records: RecordReader,
 ): FormatAlert => {
   const findGuidance = createGuidanceFinder(records);
+  // Every member's alert names the same few activities.
+  const linesByKey: Record<string, string> = {};
+
+  const formatLine = (activity: Activity, language: Language): string => {
+    const heading = `${activity.name} (${formatDate(activity.start, language)})`;
+    const guidance = findGuidance(activity);
+    if (guidance.length === 0) return heading;
+    const citations = guidance
+      .slice(0, MAX_LISTED_ITEMS)
+      .map(({ item }) => formatCitation(item));
+    return `${heading}: ${appendOmittedCount(citations, guidance.length, getTranslator(language)).join("; ")}`;
+  };
 
   return (alert, language) => {
     const t = getTranslator(language);
     const activities = [...alert.activities].sort(compareByStart);
-
-    const formatLine = (activity: Activity): string => {
-      const heading = `${activity.name} (${formatDate(activity.start, language)})`;
-      const guidance = findGuidance(activity);
-      if (guidance.length === 0) return heading;
-      const citations = guidance
-        .slice(0, MAX_LISTED_ITEMS)
-        .map(({ item }) => formatCitation(item));
-      return `${heading}: ${appendOmittedCount(citations, guidance.length, t).join("; ")}`;
-    };
-
-    const lines = activities.slice(0, MAX_LISTED_ACTIVITIES).map(formatLine);
+    const lines = activities
+      .slice(0, MAX_LISTED_ACTIVITIES)
+      .map(
+        (activity) =>
+          (linesByKey[`${activity.id}/${language}`] ??= formatLine(
+            activity,
+            language,
+          )),
+      );
     return {
       id: getAlertId(project.id, alert.date),
       title: t("schedule.alerts.title", {

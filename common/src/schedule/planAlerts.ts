@@ -1,11 +1,15 @@
-import { TZDate } from "@date-fns/tz";
+import { tz } from "@date-fns/tz";
 import { parseISO } from "date-fns/parseISO";
-import { getDateInZone } from "../format/dates";
 import type { AlertDelivery } from "../schemas/alerts";
 import type { Activity } from "../schemas/records/schedule";
+import {
+  createDayConverter,
+  fromEpochDay,
+  toEpochDay,
+} from "../stats/epochDays";
 import { groupBy } from "./groupBy";
 
-const ALERT_HOUR = 8;
+const ALERT_TIME = "08:00";
 
 export interface Alert {
   /** `now` for an alert that is due. */
@@ -28,20 +32,20 @@ interface AlertInputs {
   now: Date;
 }
 
+// The server plans every member's alerts each minute, and a TZDate takes several Intl calls.
+const alertTimeCache: Record<string, number> = {};
+
 /** Counts calendar days, not 24-hour periods, so a daylight-saving change doesn't shift the hour. */
 const getAlertTime = (
   start: string,
   leadDays: number,
   timeZone: string,
 ): number => {
-  const day = parseISO(start);
-  return new TZDate(
-    day.getFullYear(),
-    day.getMonth(),
-    day.getDate() - leadDays,
-    ALERT_HOUR,
-    timeZone,
-  ).getTime();
+  const date = fromEpochDay(toEpochDay(start) - leadDays);
+  return (alertTimeCache[`${date} ${timeZone}`] ??= parseISO(
+    `${date}T${ALERT_TIME}`,
+    { in: tz(timeZone) },
+  ).getTime());
 };
 
 /** Returns the alerts that a user has yet to get for one project, earliest first. */
@@ -52,20 +56,21 @@ export const planAlerts = ({
   timeZone,
   now,
 }: AlertInputs): Alert[] => {
-  const today = getDateInZone(now, timeZone);
-  const midnight = new TZDate(now, timeZone).setHours(0, 0, 0, 0);
-  const sentTimes = new Map(
+  const toDay = createDayConverter(timeZone);
+  const currentDay = toDay(now.getTime());
+  const today = fromEpochDay(currentDay);
+  const sentDays = new Map(
     deliveries.map(({ activityId, start, sentAt }) => [
       `${activityId}/${start}`,
-      sentAt.getTime(),
+      toDay(sentAt.getTime()),
     ]),
   );
-  const getSentTime = ({ id, start }: Activity): number | undefined =>
-    sentTimes.get(`${id}/${start}`);
+  const getSentDay = ({ id, start }: Activity): number | undefined =>
+    sentDays.get(`${id}/${start}`);
 
   const upcoming = activities.filter(({ start }) => start >= today);
   const unsent = upcoming.filter(
-    (activity) => getSentTime(activity) === undefined,
+    (activity) => getSentDay(activity) === undefined,
   );
   const alertTimesByStart = new Map(
     [...new Set(unsent.map(({ start }) => start))].map((start) => [
@@ -78,14 +83,14 @@ export const planAlerts = ({
   );
 
   const todaysActivities = upcoming.filter(
-    (activity) => (getSentTime(activity) ?? 0) >= midnight,
+    (activity) => (getSentDay(activity) ?? 0) >= currentDay,
   );
   const alerts: Alert[] = [];
   for (const [time, newActivities] of [...unsentByTime].sort(
     ([a], [b]) => a - b,
   )) {
     const at = new Date(time);
-    const date = getDateInZone(at, timeZone);
+    const date = fromEpochDay(toDay(time));
     if (date === today) todaysActivities.push(...newActivities);
     alerts.push({
       at,
