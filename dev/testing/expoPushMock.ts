@@ -8,6 +8,7 @@ const MAX_MESSAGE_BYTES = 4_096;
 
 interface AcceptedMessage {
   to: string;
+  tag?: string;
   receiptId: string;
   /** The request's header. */
   authorization: string | undefined;

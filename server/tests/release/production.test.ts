@@ -1,4 +1,4 @@
-import { spawn, spawnSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import https from "node:https";
@@ -11,19 +11,20 @@ import { startListening } from "@chalkline/dev/network/proxy";
 import { createHttpClient, requireSuccess } from "@chalkline/dev/testing/http";
 import { createNote } from "@chalkline/dev/testing/notes";
 import { createProject } from "@chalkline/dev/testing/projects";
+import {
+  START_ARGUMENTS,
+  startReleaseServer,
+} from "@chalkline/dev/testing/releaseServer";
 import { createEmailAddress } from "@chalkline/dev/testing/serverControl";
 import { startSmtpServer } from "@chalkline/dev/testing/smtpServer";
 import { waitUntil } from "@chalkline/dev/testing/waitUntil";
 import { WebSocket } from "ws";
 
-const ENTRY_PATH = "server/dist/index.js";
-
 let smtp;
 let database;
 let databaseLink;
 let settings;
-let child;
-let log = "";
+let server;
 let serverUrl;
 let httpsAgent;
 
@@ -86,31 +87,23 @@ beforeAll(async () => {
     SMTP_URL: smtp.serverOptions.smtpUrl,
     MAIL_FROM: "Chalkline <no-reply@example.com>",
   };
-  child = spawn(process.execPath, [ENTRY_PATH], {
-    env: {
-      ...settings,
-      TLS_CERT_FILE: smtp.certificate.certFile,
-      TLS_KEY_FILE: smtp.certificate.keyFile,
-    },
+  server = await startReleaseServer({
+    ...settings,
+    TLS_CERT_FILE: smtp.certificate.certFile,
+    TLS_KEY_FILE: smtp.certificate.keyFile,
   });
-  for (const stream of [child.stdout, child.stderr])
-    stream.on("data", (chunk) => (log += chunk));
-  await waitUntil(
-    () => log.includes("Server is listening") || child.exitCode !== null,
-    90_000,
-  );
-  serverUrl = `https://127.0.0.1:${/"port":(\d+)/.exec(log)?.[1] ?? log}`;
+  serverUrl = `https://127.0.0.1:${server.port}`;
 });
 
 afterAll(async () => {
-  child.kill("SIGKILL");
+  server.child.kill("SIGKILL");
   databaseLink.stop();
   await Promise.all([smtp.stop(), database.drop()]);
   rmSync(settings.MEDIA_DIRECTORY, { recursive: true });
 });
 
 it("refuses to start with neither a certificate nor a proxy", () => {
-  const { status, stderr } = spawnSync(process.execPath, [ENTRY_PATH], {
+  const { status, stderr } = spawnSync(process.execPath, START_ARGUMENTS, {
     env: settings,
     encoding: "utf8",
   });
@@ -204,8 +197,8 @@ describe("after PostgreSQL was down", () => {
   });
 
   it("has logged the failures without the address, the code or the token", () => {
-    expect(log).toContain("Request failed");
-    expect(log).not.toMatch(
+    expect(server.getLog()).toContain("Request failed");
+    expect(server.getLog()).not.toMatch(
       new RegExp(`${user.email}|\\b${user.code}\\b|${user.token}`),
     );
   });
@@ -219,9 +212,9 @@ it("finishes a request in progress on SIGTERM, and exits with 0", async () => {
     headers: { "Content-Type": "application/json", Expect: "100-continue" },
   });
   await once(request, "continue");
-  const exit = once(child, "exit");
+  const exit = once(server.child, "exit");
 
-  child.kill("SIGTERM");
+  server.child.kill("SIGTERM");
   await waitUntil(() =>
     getHealthStatus().then(
       () => false,
