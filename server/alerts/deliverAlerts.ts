@@ -13,7 +13,7 @@ import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { publishEvent } from "../database/eventBus";
+import { publishEvents } from "../database/eventBus";
 import { selectRecords } from "../database/readRecords";
 import { alertDeliveries } from "../database/schema/alerts";
 import { IS_ACTIVITY, records } from "../database/schema/records";
@@ -91,19 +91,26 @@ const deliverProjectAlerts = async (
     async ({ transaction, storeRecords }) => {
       // Read again under the lock: another server may have delivered them meanwhile.
       const alerts = await findDueAlerts(transaction, project, now);
-      for (const alert of alerts) {
-        const { userId, language } = alert;
-        // One JSON parameter, since a statement takes at most 65,535.
-        await transaction.execute(sql`
-          insert into alert_deliveries (user_id, project_id, organization_id, activity_id, start, sent_at)
-          select ${userId}, ${projectId}, ${organizationId}, *
-          from jsonb_to_recordset(${JSON.stringify(listDeliveries(alert))})
-            as ("activityId" uuid, start date, "sentAt" timestamptz)`);
-        await publishEvent(transaction, ALERT_TOPIC, {
-          userId,
-          content: formatAlert(alert, language),
-        });
-      }
+      const deliveries = alerts.flatMap((alert) =>
+        listDeliveries(alert).map((delivery) => ({
+          ...delivery,
+          userId: alert.userId,
+        })),
+      );
+      // One JSON parameter, since a statement takes at most 65,535.
+      await transaction.execute(sql`
+        insert into alert_deliveries (project_id, organization_id, user_id, activity_id, start, sent_at)
+        select ${projectId}, ${organizationId}, *
+        from jsonb_to_recordset(${JSON.stringify(deliveries)})
+          as ("userId" uuid, "activityId" uuid, start date, "sentAt" timestamptz)`);
+      await publishEvents(
+        transaction,
+        ALERT_TOPIC,
+        alerts.map((alert) => ({
+          userId: alert.userId,
+          content: formatAlert(alert, alert.language),
+        })),
+      );
       await enqueueJob(context, transaction, ALERT_PUSH_JOB, {
         projectId,
         alertsByUserId: Object.fromEntries(

@@ -1,9 +1,9 @@
 import type { AlertDelivery } from "@chalkline/common/schemas/alerts";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { findRecord, isAnyId, listRecords } from "../database/readRecords";
+import { findRecord, listRecords } from "../database/readRecords";
 import { alertDeliveries } from "../database/schema/alerts";
 import { listPushDevices } from "../push/devices";
 import { sendPushes } from "../push/sendPushes";
@@ -64,17 +64,13 @@ export const pushAlerts = async (
       };
     }),
   );
-  for (const { device, activityIds } of deviceAlerts) {
-    await database
-      .update(alertDeliveries)
-      .set({ isPushed: true })
-      .where(
-        and(
-          eq(alertDeliveries.userId, device.user.id),
-          isAnyId(alertDeliveries.activityId, activityIds),
-        ),
-      );
-  }
+  const pushedDeliveries = deviceAlerts.flatMap(({ device, activityIds }) =>
+    activityIds.map((activityId) => ({ userId: device.user.id, activityId })),
+  );
+  await database.execute(sql`
+    update alert_deliveries set is_pushed = true
+    from jsonb_to_recordset(${JSON.stringify(pushedDeliveries)}) as ("userId" uuid, "activityId" uuid)
+    where user_id = "userId" and activity_id = "activityId"`);
 };
 
 export const listPushedDeliveries = (

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { publishEvent } from "../database/eventBus";
+import { publishEvents } from "../database/eventBus";
 import { messageCounters, messages } from "../database/schema/chat";
 import { findMedia } from "../media/mediaRows";
 import { findMessage } from "./readMessages";
@@ -74,6 +74,6 @@ export const postMessage = async (
     })
     .onConflictDoNothing({ target: messages.id });
   if (rowCount === 0) return false;
-  await publishEvent(transaction, MESSAGE_TOPIC, { messageId: message.id });
+  await publishEvents(transaction, MESSAGE_TOPIC, [{ messageId: message.id }]);
   return true;
 };

@@ -6,6 +6,7 @@ import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { messages } from "../database/schema/chat";
+import { runTransaction } from "../database/transaction";
 import { requireProjectMedia } from "../media/mediaRows";
 import { enqueueNotePush } from "../push/notePushes";
 import { describeClientError, HttpError } from "../routes/errors";
@@ -63,7 +64,7 @@ const acceptMessage = async (
     text,
     pdfUrl,
   };
-  const isNew = await database.transaction(async (transaction) => {
+  const isNew = await runTransaction(database, async (transaction) => {
     if (!(await postMessage(context, transaction, message))) return false;
     await enqueueMessagePush(context, transaction, thread, message);
     return true;

@@ -1,8 +1,7 @@
 import { fileURLToPath } from "node:url";
-import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import type { PgDatabase } from "drizzle-orm/pg-core";
-import { Pool } from "pg";
+import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
 
 // The same directory from `server/database` and from `server/dist`.
@@ -10,8 +9,13 @@ const MIGRATIONS_URL = new URL("../database/migrations", import.meta.url);
 const MAX_CONNECTIONS = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** The connection pool, or a transaction on it. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+/** The connection pool, or the connection of a `runTransaction` call. */
+export type Database = Omit<NodePgDatabase, "transaction"> & {
+  $client: Pool | PoolClient;
+};
+
+export const createDatabase = (client: Pool | PoolClient): Database =>
+  drizzle(client, { casing: "snake_case" });
 
 const migrateDatabase = async (pool: Pool): Promise<void> => {
   const client = await pool.connect();
@@ -44,5 +48,5 @@ export const connectDatabase = async (
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
   await migrateDatabase(pool);
-  return { database: drizzle(pool, { casing: "snake_case" }), pool };
+  return { database: createDatabase(pool), pool };
 };

@@ -1,11 +1,11 @@
 import { EventEmitter } from "node:events";
-import { sql, type SQL } from "drizzle-orm";
 import { Client } from "pg";
 import type { Logger } from "pino";
 import type { z } from "zod";
 import type { Database } from "./connection";
+import { runPreparedQuery } from "./preparedQuery";
 
-const CHANNEL = "chalkline_events";
+export const EVENT_CHANNEL = "chalkline_events";
 const RECONNECT_EVENT = Symbol("reconnect");
 const RECONNECT_DELAY_MS = 1_000;
 
@@ -26,19 +26,22 @@ export interface EventBus {
   close: () => Promise<void>;
 }
 
-/** Returns the SQL expression that publishes an event, for use in another statement. */
-export const buildNotification = <Payload>(
+/** Returns the payload for `pg_notify`, with which another statement can publish an event. */
+export const encodeEvent = <Payload>(
   { name }: Topic<Payload>,
   payload: Payload,
-): SQL => sql`pg_notify(${CHANNEL}, ${JSON.stringify({ name, payload })})`;
+): string => JSON.stringify({ name, payload });
 
-/** Inside a transaction, the event is delivered when it commits. */
-export const publishEvent = async <Payload>(
+/** Publishes one event per payload. Inside a transaction, they are delivered when it commits. */
+export const publishEvents = async <Payload>(
   database: Database,
   topic: Topic<Payload>,
-  payload: Payload,
+  payloads: Payload[],
 ): Promise<void> => {
-  await database.execute(sql`select ${buildNotification(topic, payload)}`);
+  await runPreparedQuery(database, "select pg_notify($1, unnest($2::text[]))", [
+    EVENT_CHANNEL,
+    payloads.map((payload) => encodeEvent(topic, payload)),
+  ]);
 };
 
 export const createEventBus = async (
@@ -71,7 +74,7 @@ export const createEventBus = async (
       }, RECONNECT_DELAY_MS);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await client.query(`listen ${EVENT_CHANNEL}`);
   };
 
   await connect();

@@ -1,16 +1,20 @@
+import type { QueryResult, QueryResultRow } from "pg";
 import type { Database } from "./connection";
 
+const statementNamesByText = new Map<string, string>();
+
 /**
- * Calls `prepareQuery` once per `database`. For a query that every request
- * runs, building and planning it take longer than executing it.
+ * Runs a statement that PostgreSQL parses and plans once per connection. Use it
+ * for those that every save or request runs, where building and planning take
+ * longer than executing. `text` must be a constant: a statement is never freed.
  */
-export const cachePreparedQuery = <Query>(
-  prepareQuery: (database: Database) => Query,
-): ((database: Database) => Query) => {
-  const queries = new WeakMap<Database, Query>();
-  return (database) => {
-    const query = queries.get(database) ?? prepareQuery(database);
-    queries.set(database, query);
-    return query;
-  };
+export const runPreparedQuery = <Row extends QueryResultRow>(
+  database: Database,
+  text: string,
+  values?: unknown[],
+): Promise<QueryResult<Row>> => {
+  const name =
+    statementNamesByText.get(text) ?? `statement_${statementNamesByText.size}`;
+  statementNamesByText.set(text, name);
+  return database.$client.query<Row>({ name, text, values });
 };

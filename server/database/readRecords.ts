@@ -14,6 +14,9 @@ export interface RecordRow extends RecordEntry {
   organizationId: string;
 }
 
+/** The start of a statement whose rows are `RecordRow`s. */
+export const SELECT_RECORD_ROWS = `select collection, data as record, scope_id as "scopeId", organization_id as "organizationId" from records`;
+
 /** As `inArray`, but with one parameter however many `ids` there are. */
 export const isAnyId = (column: PgColumn, ids: string[]): SQL =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
@@ -23,11 +26,9 @@ export const selectRecordRows = async (
   database: Database,
   condition: SQL | undefined,
 ): Promise<RecordRow[]> => {
-  const { rows } = await database.execute<
-    RecordRow & Record<string, unknown>
-  >(sql`
-    select collection, data as record, scope_id as "scopeId", organization_id as "organizationId"
-    from records where ${condition}`);
+  const { rows } = await database.execute<RecordRow & Record<string, unknown>>(
+    sql`${sql.raw(SELECT_RECORD_ROWS)} where ${condition}`,
+  );
   return rows;
 };
 

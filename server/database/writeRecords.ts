@@ -6,11 +6,12 @@ import {
   type RecordOf,
   type Records,
 } from "@chalkline/common/schemas/records/collections";
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { HttpError } from "../routes/errors";
 import type { Database } from "./connection";
-import { buildNotification } from "./eventBus";
+import { encodeEvent, EVENT_CHANNEL } from "./eventBus";
+import { runPreparedQuery } from "./preparedQuery";
+import { runTransaction } from "./transaction";
 
 /** The records with `afterVersion < version <= lastVersion` were committed. */
 export const RECORDS_TOPIC = {
@@ -51,26 +52,27 @@ const upsertEntries = async (
   }));
   const scopeIds = [...new Set(rows.map(({ scope }) => scope))];
   const lastVersion = afterVersion + rows.length;
-  const event = {
+  const event = encodeEvent(RECORDS_TOPIC, {
     organizationId,
     afterVersion,
     lastVersion,
     scopeIds: scopeIds.length > MAX_EVENT_SCOPES ? [organizationId] : scopeIds,
-  };
+  });
 
-  const { rowCount } = await transaction.execute(sql`
-    with counter as (
-      update organizations set last_version = ${lastVersion}
-      where id = ${organizationId}
-      returning ${buildNotification(RECORDS_TOPIC, event)}
+  const { rowCount } = await runPreparedQuery(
+    transaction,
+    `with counter as (
+      update organizations set last_version = $2 where id = $1 returning pg_notify($3, $4)
     )
     insert into records (id, collection, organization_id, scope_id, note_id, version, data)
-    select (record->>'id')::uuid, collection, ${organizationId}, scope,
+    select (record->>'id')::uuid, collection, $1, scope,
       (record->>'noteId')::uuid, (record->>'version')::bigint, record
-    from jsonb_to_recordset(${JSON.stringify(rows)}) as (collection text, record jsonb, scope uuid)
+    from jsonb_to_recordset($5) as (collection text, record jsonb, scope uuid)
     on conflict (id, collection) do update
     set scope_id = excluded.scope_id, version = excluded.version, data = excluded.data
-    where records.organization_id = excluded.organization_id`);
+    where records.organization_id = excluded.organization_id`,
+    [organizationId, lastVersion, EVENT_CHANNEL, event, JSON.stringify(rows)],
+  );
   if (rowCount !== rows.length)
     throw new HttpError(
       409,
@@ -90,11 +92,14 @@ export const writeRecords = <Result>(
   organizationId: string,
   work: (writer: RecordWriter) => Promise<Result>,
 ): Promise<Result> =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     const {
       rows: [counter],
-    } = await transaction.execute<{ last_version: string }>(sql`
-      select last_version from organizations where id = ${organizationId} for no key update`);
+    } = await runPreparedQuery<{ last_version: string }>(
+      transaction,
+      "select last_version from organizations where id = $1 for no key update",
+      [organizationId],
+    );
     if (!counter)
       throw new HttpError(
         403,

@@ -11,6 +11,7 @@ import { listRecords, listUserMemberships } from "../database/readRecords";
 import { sessions, users, type UserRow } from "../database/schema/accounts";
 import { deletionRequests } from "../database/schema/deletion";
 import { organizations } from "../database/schema/records";
+import { runTransaction } from "../database/transaction";
 import { writeRecords, type RecordWriter } from "../database/writeRecords";
 import { DELETION_JOB } from "../queue/deletions";
 import { enqueueJob } from "../queue/jobQueue";
@@ -124,7 +125,7 @@ export const acceptDeletionRequest = (
   user: UserRow,
   input: DeletionInput,
 ): Promise<DeletionRequest> =>
-  context.database.transaction(async (transaction) => {
+  runTransaction(context.database, async (transaction) => {
     const { id: userId, email, language } = user;
     const [openAccount] = await transaction
       .select({ id: users.id })

@@ -11,6 +11,7 @@ import { arrayContains, eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import { pdfDocuments } from "../database/schema/documents";
 import { media } from "../database/schema/media";
+import { runTransaction } from "../database/transaction";
 import { renderPdf, type PdfServices } from "./renderPdf";
 
 interface PdfDetails {
@@ -28,25 +29,23 @@ export const storePdf = async (
 ): Promise<string> => {
   const mediaId = randomUUID();
   const file = await renderPdf(context, document);
-  await context.database
-    .transaction(async (transaction) => {
-      await transaction.insert(media).values({
-        ...file,
-        ...details,
-        id: mediaId,
-        organizationId: project.organizationId,
-        projectId: project.id,
-        mimeType: "application/pdf",
-        createdAt: context.getNow(),
-      });
-      await transaction
-        .insert(pdfDocuments)
-        .values({ mediaId, document, userIds: listNamedUserIds(document) });
-    })
-    .catch(async (error: unknown) => {
-      await context.mediaStore.delete(file.storageKey);
-      throw error;
+  await runTransaction(context.database, async (transaction) => {
+    await transaction.insert(media).values({
+      ...file,
+      ...details,
+      id: mediaId,
+      organizationId: project.organizationId,
+      projectId: project.id,
+      mimeType: "application/pdf",
+      createdAt: context.getNow(),
     });
+    await transaction
+      .insert(pdfDocuments)
+      .values({ mediaId, document, userIds: listNamedUserIds(document) });
+  }).catch(async (error: unknown) => {
+    await context.mediaStore.delete(file.storageKey);
+    throw error;
+  });
   return getMediaUrl(mediaId);
 };
 
@@ -83,7 +82,7 @@ const anonymizeNextPdf = (
   services: PdfServices,
   userId: string,
 ): Promise<boolean> =>
-  services.database.transaction(async (transaction) => {
+  runTransaction(services.database, async (transaction) => {
     // The lock keeps two users' deletions from restoring each other's names.
     const [row] = await transaction
       .select({

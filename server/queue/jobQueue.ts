@@ -1,6 +1,4 @@
-import { sql } from "drizzle-orm";
 import {
-  fromDrizzle,
   PgBoss,
   type Queue,
   type SendOptions,
@@ -11,6 +9,7 @@ import type { Logger } from "pino";
 import type { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
+import { runPreparedQuery } from "../database/preparedQuery";
 
 const DEFAULT_QUEUE_OPTIONS = {
   notify: true,
@@ -128,6 +127,8 @@ export const enqueueJob = async <Data extends object>(
 ): Promise<void> => {
   await jobs.send(name, data, {
     ...options,
-    db: fromDrizzle(transaction, sql),
+    db: {
+      executeSql: (text, values) => runPreparedQuery(transaction, text, values),
+    },
   });
 };

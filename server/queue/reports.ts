@@ -8,6 +8,7 @@ import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { pdfDocuments } from "../database/schema/documents";
 import { reports, type ReportRow } from "../database/schema/reports";
+import { runTransaction } from "../database/transaction";
 import { deletePdf, storePdf } from "../pdf/storedPdfs";
 import { loadReportDocument } from "../routes/reports/loadReportDocument";
 import {
@@ -78,7 +79,7 @@ const commitRendering = (
   { reportId, renderId }: z.infer<typeof RENDER_JOB.schema>,
   mediaId: string,
 ): Promise<string | null> =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     const report = await lockReportRow(transaction, reportId);
     const isCurrent = report?.renderId === renderId;
     if (isCurrent)

@@ -5,11 +5,13 @@ import type {
   Membership,
   Project,
 } from "@chalkline/common/schemas/records/projects";
-import { and, eq, or, sql } from "drizzle-orm";
 import type { Database } from "../database/connection";
-import { cachePreparedQuery } from "../database/preparedQuery";
-import { findRecord } from "../database/readRecords";
-import { IS_MEMBERSHIP, records } from "../database/schema/records";
+import { runPreparedQuery } from "../database/preparedQuery";
+import {
+  findRecord,
+  SELECT_RECORD_ROWS,
+  type RecordRow,
+} from "../database/readRecords";
 import { HttpError } from "./errors";
 
 export interface ProjectAccess {
@@ -20,35 +22,21 @@ export interface ProjectAccess {
 
 type Permission = (actor: Actor) => boolean;
 
-const getAccessQuery = cachePreparedQuery((database) =>
-  database
-    .select({ collection: records.collection, record: records.data })
-    .from(records)
-    .where(
-      or(
-        and(
-          eq(records.id, sql.placeholder("projectId")),
-          eq(records.collection, "projects"),
-        ),
-        and(
-          IS_MEMBERSHIP,
-          sql`data->>'userId' = ${sql.placeholder("userId")}`,
-          eq(records.scopeId, sql.placeholder("projectId")),
-        ),
-      ),
-    )
-    .prepare("find_project_access"),
-);
-
 /** Returns `null` unless the user is an active member of the project. */
 export const findProjectAccess = async (
   database: Database,
   userId: string,
   projectId: string,
 ): Promise<ProjectAccess | null> => {
-  const { projects: [project] = [], memberships: [actor] = [] } = groupRecords(
-    await getAccessQuery(database).execute({ userId, projectId }),
+  const { rows } = await runPreparedQuery<RecordRow>(
+    database,
+    `${SELECT_RECORD_ROWS}
+    where (collection = 'projects' and id = $1)
+      or (collection = 'memberships' and scope_id = $1 and data->>'userId' = $2)`,
+    [projectId, userId],
   );
+  const { projects: [project] = [], memberships: [actor] = [] } =
+    groupRecords(rows);
   return project && actor?.status === "active" ? { project, actor } : null;
 };
 

@@ -1,13 +1,56 @@
+import assert from "node:assert";
 import { MAX_SOCKET_RECORDS } from "@chalkline/common/schemas/limits";
-import { groupRecords } from "@chalkline/common/schemas/records/collections";
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import {
+  groupRecords,
+  type RecordEntry,
+} from "@chalkline/common/schemas/records/collections";
+import { and, eq } from "drizzle-orm";
 import type { z } from "zod";
 import type { ServerContext } from "../context";
-import { isAnyId, selectRecordRows } from "../database/readRecords";
+import type { Database } from "../database/connection";
+import { runPreparedQuery } from "../database/preparedQuery";
 import { IS_MEMBERSHIP, records } from "../database/schema/records";
 import type { RECORDS_TOPIC } from "../database/writeRecords";
 
 export type Commit = z.infer<typeof RECORDS_TOPIC.schema>;
+
+interface ProjectEvent {
+  activeUserIds: string[];
+  entries: RecordEntry[];
+}
+
+const listAffectedProjectIds = async (
+  database: Database,
+  { organizationId, scopeIds }: Commit,
+): Promise<string[]> => {
+  if (!scopeIds.includes(organizationId)) return [...new Set(scopeIds)];
+  const rows = await database
+    .selectDistinct({ projectId: records.scopeId })
+    .from(records)
+    .where(and(IS_MEMBERSHIP, eq(records.organizationId, organizationId)));
+  return rows.map(({ projectId }) => projectId);
+};
+
+const readProjectEvent = async (
+  database: Database,
+  projectId: string,
+  { organizationId, afterVersion, lastVersion }: Commit,
+  includesEntries: boolean,
+): Promise<ProjectEvent> => {
+  const {
+    rows: [event],
+  } = await runPreparedQuery<ProjectEvent>(
+    database,
+    `select
+      (select coalesce(json_agg(data->'userId'), '[]') from records
+        where scope_id = $1 and collection = 'memberships' and data->>'status' = 'active') as "activeUserIds",
+      (select coalesce(json_agg(json_build_object('collection', collection, 'record', data)), '[]') from records
+        where scope_id in ($1, $2) and version > $3 and version <= $4 and $5) as entries`,
+    [projectId, organizationId, afterVersion, lastVersion, includesEntries],
+  );
+  assert(event);
+  return event;
+};
 
 /**
  * Sends `note:updated` for a commit to the active members of each project that
@@ -17,56 +60,35 @@ export type Commit = z.infer<typeof RECORDS_TOPIC.schema>;
  */
 export const broadcastRecords = async (
   { database, sockets }: ServerContext,
-  { organizationId, scopeIds, afterVersion, lastVersion }: Commit,
+  commit: Commit,
 ): Promise<number> => {
   if (!sockets.hasConnections()) return 0;
+  const fitsInEvent =
+    commit.lastVersion - commit.afterVersion <= MAX_SOCKET_RECORDS;
 
-  const isInAffectedProject = scopeIds.includes(organizationId)
-    ? eq(records.organizationId, organizationId)
-    : isAnyId(records.scopeId, scopeIds);
-  const audiences = await database
-    .select({
-      projectId: records.scopeId,
-      userIds: sql<string[]>`json_agg(data->'userId')`,
-    })
-    .from(records)
-    .where(
-      and(IS_MEMBERSHIP, isInAffectedProject, sql`data->>'status' = 'active'`),
-    )
-    .groupBy(records.scopeId);
-
-  const rows =
-    lastVersion - afterVersion > MAX_SOCKET_RECORDS
-      ? null
-      : await selectRecordRows(
-          database,
-          and(
-            isAnyId(records.scopeId, [
-              organizationId,
-              ...audiences.map(({ projectId }) => projectId),
-            ]),
-            gt(records.version, afterVersion),
-            lte(records.version, lastVersion),
-          ),
-        );
-
-  const startTime = performance.now();
-  for (const { projectId, userIds } of audiences) {
-    const projectRows = rows?.filter(
-      ({ scopeId }) => scopeId === projectId || scopeId === organizationId,
-    );
-    if (projectRows?.length === 0) continue;
-    sockets.sendToUsers(userIds, "note:updated", {
+  let writeMs = 0;
+  for (const projectId of await listAffectedProjectIds(database, commit)) {
+    const { activeUserIds, entries } = await readProjectEvent(
+      database,
       projectId,
-      records: projectRows && groupRecords(projectRows),
-    });
-  }
+      commit,
+      fitsInEvent,
+    );
+    if (fitsInEvent && entries.length === 0) continue;
+    const changed = groupRecords(entries);
 
-  // A removed member gets no `note:updated`, but must delete the project's replica.
-  for (const { status, userId, projectId } of groupRecords(rows ?? [])
-    .memberships ?? []) {
-    if (status === "removed")
-      sockets.sendToUsers([userId], "project:removed", { projectId });
+    const startTime = performance.now();
+    sockets.sendToUsers(activeUserIds, "note:updated", {
+      projectId,
+      records: fitsInEvent ? changed : undefined,
+    });
+    writeMs += performance.now() - startTime;
+
+    // A removed member gets no `note:updated`, but must delete the project's replica.
+    for (const { status, userId } of changed.memberships ?? []) {
+      if (status === "removed")
+        sockets.sendToUsers([userId], "project:removed", { projectId });
+    }
   }
-  return performance.now() - startTime;
+  return writeMs;
 };

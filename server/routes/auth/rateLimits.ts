@@ -4,6 +4,7 @@ import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { rateLimitAttempts } from "../../database/schema/accounts";
+import { runTransaction } from "../../database/transaction";
 import { HttpError } from "../errors";
 import { hashWithSha256 } from "./hashing";
 
@@ -35,7 +36,7 @@ export const countAttempt = async (
   const keyHash = getKeyHash(limitName, subject);
   const now = getNow();
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext(${keyHash}))`,
     );

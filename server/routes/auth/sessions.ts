@@ -3,13 +3,13 @@ import type { IncomingMessage } from "node:http";
 import { parseCookie } from "cookie";
 import { subDays } from "date-fns/subDays";
 import { subHours } from "date-fns/subHours";
-import { and, eq, gt, sql, type SQL } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
-import { publishEvent } from "../../database/eventBus";
-import { cachePreparedQuery } from "../../database/preparedQuery";
-import { sessions, users, type UserRow } from "../../database/schema/accounts";
+import { publishEvents } from "../../database/eventBus";
+import { runPreparedQuery } from "../../database/preparedQuery";
+import { sessions, type UserRow } from "../../database/schema/accounts";
 import { HttpError } from "../errors";
 import { hashWithSha256 } from "./hashing";
 
@@ -52,8 +52,7 @@ export const revokeSessions = async (
     .delete(sessions)
     .where(condition)
     .returning({ sessionId: sessions.id });
-  for (const session of revokedSessions)
-    await publishEvent(database, SESSION_REVOKED_TOPIC, session);
+  await publishEvents(database, SESSION_REVOKED_TOPIC, revokedSessions);
 };
 
 /** Throws 403 unless a page of this server made the request. */
@@ -89,19 +88,24 @@ const readToken = (
   return token;
 };
 
-const getSessionQuery = cachePreparedQuery((database) =>
-  database
-    .select({ session: sessions, user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
-        gt(sessions.lastUsedAt, sql.placeholder("usedAfter")),
-      ),
-    )
-    .prepare("find_session"),
-);
+type SessionRow = UserRow & Omit<Caller, "user"> & { lastUsedAt: Date };
+
+const findSession = async (
+  database: Database,
+  token: string,
+  usedAfter: Date,
+): Promise<SessionRow | undefined> => {
+  const { rows } = await runPreparedQuery<SessionRow>(
+    database,
+    `select sessions.id as "sessionId", sessions.created_at as "signedInAt", last_used_at as "lastUsedAt",
+      users.id, email, display_name as "displayName", password_hash as "passwordHash",
+      language, alert_lead_days as "alertLeadDays", users.created_at as "createdAt"
+    from sessions join users on users.id = user_id
+    where token_hash = $1 and last_used_at > $2`,
+    [hashWithSha256(token), usedAfter],
+  );
+  return rows[0];
+};
 
 /** Identifies the caller by bearer token or cookie; throws 401 without a valid one. */
 export const authenticateRequest = async (
@@ -112,10 +116,11 @@ export const authenticateRequest = async (
   if (!token)
     throw new HttpError(401, "unauthorized", "The request has no token");
   const now = getNow();
-  const [row] = await getSessionQuery(database).execute({
-    tokenHash: hashWithSha256(token),
-    usedAfter: subDays(now, SESSION_IDLE_DAYS),
-  });
+  const row = await findSession(
+    database,
+    token,
+    subDays(now, SESSION_IDLE_DAYS),
+  );
   if (!row)
     throw new HttpError(
       401,
@@ -123,12 +128,12 @@ export const authenticateRequest = async (
       "The token is unknown or has expired",
     );
 
-  const { session, user } = row;
-  if (session.lastUsedAt < subHours(now, 1)) {
+  const { sessionId, signedInAt, lastUsedAt, ...user } = row;
+  if (lastUsedAt < subHours(now, 1)) {
     await database
       .update(sessions)
       .set({ lastUsedAt: now })
-      .where(eq(sessions.id, session.id));
+      .where(eq(sessions.id, sessionId));
   }
-  return { user, sessionId: session.id, signedInAt: session.createdAt };
+  return { user, sessionId, signedInAt };
 };

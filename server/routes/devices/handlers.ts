@@ -2,6 +2,7 @@ import { deviceRequestSchema } from "@chalkline/common/schemas/push";
 import { and, eq, ne } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import { devices } from "../../database/schema/devices";
+import { runTransaction } from "../../database/transaction";
 import { getCaller } from "../auth/middleware";
 import type { Handlers } from "../request";
 
@@ -15,7 +16,7 @@ export const createDeviceHandlers = ({
       sessionId: getCaller(request).sessionId,
       registeredAt: getNow(),
     };
-    await database.transaction(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       // After a sign-out without a connection, the phone's earlier session still has the token.
       if (device.pushToken)
         await transaction

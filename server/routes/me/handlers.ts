@@ -7,9 +7,10 @@ import { hash } from "@node-rs/argon2";
 import { subMinutes } from "date-fns/subMinutes";
 import { eq, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
-import { publishEvent } from "../../database/eventBus";
+import { publishEvents } from "../../database/eventBus";
 import { sessions, users } from "../../database/schema/accounts";
 import { organizations } from "../../database/schema/records";
+import { runTransaction } from "../../database/transaction";
 import { acceptDeletionRequest } from "../../deletion/acceptDeletionRequest";
 import { describeOrganization } from "../../deletion/ownership";
 import { getCaller, getUserId } from "../auth/middleware";
@@ -42,7 +43,7 @@ export const createMeHandlers = (
       if (Object.keys(changes).length > 0)
         await database.update(users).set(changes).where(eq(users.id, user.id));
       await refreshMemberships(database, user);
-      await publishEvent(database, USER_UPDATED_TOPIC, { userId: user.id });
+      await publishEvents(database, USER_UPDATED_TOPIC, [{ userId: user.id }]);
       response.json(serializeUser(user));
     },
 
@@ -58,7 +59,7 @@ export const createMeHandlers = (
       }
       // Keyboards differ in how they compose accented letters.
       const passwordHash = await hash(password.normalize());
-      await database.transaction(async (transaction) => {
+      await runTransaction(database, async (transaction) => {
         await transaction
           .update(users)
           .set({ passwordHash })

@@ -4,6 +4,7 @@ import {
   updateProjectRequestSchema,
 } from "@chalkline/common/schemas/projects";
 import type { ServerContext } from "../../context";
+import { runTransaction } from "../../database/transaction";
 import { writeRecords } from "../../database/writeRecords";
 import { requireProjectMedia } from "../../media/mediaRows";
 import { requireProjectAccess } from "../access";
@@ -29,7 +30,7 @@ export const createProjectHandlers = ({
   createProject: async (request, response) => {
     const { user } = getCaller(request);
     const input = createProjectRequestSchema.parse(request.body);
-    const project = await database.transaction((transaction) =>
+    const project = await runTransaction(database, (transaction) =>
       createProject(transaction, user, input, getNow()),
     );
     response.status(201).json(project);

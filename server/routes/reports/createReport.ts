@@ -6,6 +6,7 @@ import { eq, max, sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { reports, type ReportRow } from "../../database/schema/reports";
+import { runTransaction } from "../../database/transaction";
 import type { ProjectAccess } from "../access";
 import { HttpError } from "../errors";
 import {
@@ -38,7 +39,7 @@ export const createReport = (
   { project, actor }: ProjectAccess,
   { noteIds, ...request }: Required<CreateReportRequest>,
 ): Promise<ReportRow> =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     await requireProjectNotes(transaction, project.id, noteIds);
     const now = getNow();
     await transaction

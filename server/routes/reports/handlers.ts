@@ -15,6 +15,7 @@ import type { Request } from "express";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import type { ReportRow } from "../../database/schema/reports";
+import { runTransaction } from "../../database/transaction";
 import { deletePdf } from "../../pdf/storedPdfs";
 import { enqueueRendering } from "../../queue/reports";
 import { requirePermission, requireProjectAccess } from "../access";
@@ -69,7 +70,7 @@ export const createReportHandlers = (
     request: Request,
     work: (transaction: Database, access: ReportAccess) => Promise<ReportRow>,
   ): Promise<ReportRow> =>
-    database.transaction(async (transaction) => {
+    runTransaction(database, async (transaction) => {
       const report = await lockReportRow(transaction, getIdParam(request));
       return work(
         transaction,

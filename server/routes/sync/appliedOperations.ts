@@ -1,8 +1,8 @@
 import type { Operation } from "@chalkline/common/schemas/operations";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import type { OperationResult } from "@chalkline/common/schemas/sync";
-import { sql } from "drizzle-orm";
 import type { Database } from "../../database/connection";
+import { runPreparedQuery } from "../../database/preparedQuery";
 
 export type ConfirmedResult = Exclude<OperationResult, { status: "rejected" }>;
 
@@ -12,9 +12,11 @@ export const loadEarlierResults = async (
   projectId: string,
   operations: Operation[],
 ): Promise<ConfirmedResult[]> => {
-  const { rows } = await database.execute<ConfirmedResult>(sql`
-    select id, status from applied_operations
-    where id = any(${sql.param(operations.map(({ id }) => id))}::uuid[]) and project_id = ${projectId}`);
+  const { rows } = await runPreparedQuery<ConfirmedResult>(
+    database,
+    "select id, status from applied_operations where id = any($1) and project_id = $2",
+    [operations.map(({ id }) => id), projectId],
+  );
   return rows;
 };
 
@@ -24,8 +26,10 @@ export const storeResults = async (
   results: ConfirmedResult[],
 ): Promise<void> => {
   if (results.length === 0) return;
-  await transaction.execute(sql`
-    insert into applied_operations (id, project_id, organization_id, status)
-    select id, ${project.id}, ${project.organizationId}, status
-    from json_to_recordset(${JSON.stringify(results)}) as (id uuid, status text)`);
+  await runPreparedQuery(
+    transaction,
+    `insert into applied_operations (id, project_id, organization_id, status)
+    select id, $1, $2, status from json_to_recordset($3) as (id uuid, status text)`,
+    [project.id, project.organizationId, JSON.stringify(results)],
+  );
 };

@@ -7,9 +7,9 @@ import {
 import type { Note } from "@chalkline/common/schemas/records/notes";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import type { OperationResult } from "@chalkline/common/schemas/sync";
-import { sql } from "drizzle-orm";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
+import { runPreparedQuery } from "../../database/preparedQuery";
 import { noteVersions } from "../../database/schema/records";
 import { writeRecords } from "../../database/writeRecords";
 import { enqueueNoteChangePushes } from "../../push/noteChangePushes";
@@ -35,12 +35,15 @@ const assignNoteNumbers = async (
   if (newNoteCount === 0) return notes;
   const {
     rows: [counter],
-  } = await transaction.execute<{ lastNoteNumber: number }>(sql`
-    insert into note_counters (project_id, organization_id, last_note_number)
-    values (${project.id}, ${project.organizationId}, ${newNoteCount})
+  } = await runPreparedQuery<{ lastNoteNumber: number }>(
+    transaction,
+    `insert into note_counters (project_id, organization_id, last_note_number)
+    values ($1, $2, $3)
     on conflict (project_id) do update
     set last_note_number = note_counters.last_note_number + excluded.last_note_number
-    returning last_note_number as "lastNoteNumber"`);
+    returning last_note_number as "lastNoteNumber"`,
+    [project.id, project.organizationId, newNoteCount],
+  );
   assert(counter);
   let nextNumber = counter.lastNoteNumber - newNoteCount + 1;
   return notes.map((note) =>

@@ -5,10 +5,9 @@ import {
 import { getReferencedIds } from "@chalkline/common/rules/references";
 import type { Operation } from "@chalkline/common/schemas/operations";
 import type { Project } from "@chalkline/common/schemas/records/projects";
-import { and, eq, ne, or, sql } from "drizzle-orm";
 import type { Database } from "../../database/connection";
-import { isAnyId, selectRecordRows } from "../../database/readRecords";
-import { IS_MEMBERSHIP, records } from "../../database/schema/records";
+import { runPreparedQuery } from "../../database/preparedQuery";
+import { SELECT_RECORD_ROWS, type RecordRow } from "../../database/readRecords";
 
 export interface BatchRecords {
   index: RecordIndex;
@@ -35,16 +34,12 @@ export const loadBatchRecords = async (
   const userIds = [
     ...new Set([userId, ...operations.map(getAssigneeId)]),
   ].filter(Boolean);
-  const referencedRows = await selectRecordRows(
+  const { rows: referencedRows } = await runPreparedQuery<RecordRow>(
     transaction,
-    or(
-      isAnyId(records.id, referencedIds),
-      and(
-        IS_MEMBERSHIP,
-        sql`data->>'userId' = any(${sql.param(userIds)})`,
-        eq(records.scopeId, project.id),
-      ),
-    ),
+    `${SELECT_RECORD_ROWS}
+    where id = any($1)
+      or (collection = 'memberships' and scope_id = $2 and data->>'userId' = any($3))`,
+    [referencedIds, project.id, userIds],
   );
 
   const index = createRecordIndex();
@@ -61,15 +56,11 @@ export const loadBatchRecords = async (
   }
 
   if (noteIds.size > 0) {
-    const noteRows = await selectRecordRows(
+    const { rows: noteRows } = await runPreparedQuery<RecordRow>(
       transaction,
-      and(
-        or(
-          isAnyId(records.id, [...noteIds]),
-          isAnyId(records.noteId, [...noteIds]),
-        ),
-        ne(records.collection, "dispatches"),
-      ),
+      `${SELECT_RECORD_ROWS}
+      where (id = any($1) or note_id = any($1)) and collection <> 'dispatches'`,
+      [[...noteIds]],
     );
     for (const { collection, record, scopeId } of noteRows) {
       if (scopeId === project.id) index.put(collection, record);
