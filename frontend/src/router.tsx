@@ -18,7 +18,7 @@ export const router = createBrowserRouter(
     { path: "account-deleted", Component: AccountDeletedPage },
     {
       Component: SessionGate,
-      loader: restoreSession,
+      loader: ({ params }) => restoreSession(params.projectId),
       shouldRevalidate: () => false,
       ErrorBoundary: FailurePage,
       HydrateFallback: Loading,

@@ -1,15 +1,14 @@
 import type { ProjectSummary } from "../schemas/projects";
 import {
   COLLECTIONS,
-  flattenRecords,
-  groupRecords,
-  type RecordEntry,
+  type Collection,
+  type SyncedRecord,
 } from "../schemas/records/collections";
 import type { Replica } from "./replica";
 
 interface ProjectData {
   cursor: string | null;
-  entries: Map<string, RecordEntry>;
+  tables: Partial<Record<Collection, Map<string, SyncedRecord>>>;
 }
 
 /** The replica of the web workspace, which stores nothing in the browser. */
@@ -18,19 +17,18 @@ export const createMemoryReplica = (): Replica => {
   let projectList: ProjectSummary[] | null = null;
 
   const putRecords: Replica["putRecords"] = (projectId, records, cursor) => {
-    const data: ProjectData = dataByProjectId.get(projectId) ?? {
-      cursor: null,
-      entries: new Map(),
-    };
-    for (const entry of flattenRecords(records)) {
-      const key = `${entry.collection}/${entry.record.id}`;
-      const storedVersion = data.entries.get(key)?.record.version ?? 0;
-      if (entry.record.version > storedVersion) data.entries.set(key, entry);
+    const data = dataByProjectId.get(projectId) ?? { cursor: null, tables: {} };
+    for (const collection of COLLECTIONS) {
+      for (const record of records[collection] ?? []) {
+        const table = (data.tables[collection] ??= new Map<
+          string,
+          SyncedRecord
+        >());
+        if (record.version > (table.get(record.id)?.version ?? 0))
+          table.set(record.id, record);
+      }
     }
-    dataByProjectId.set(projectId, {
-      ...data,
-      cursor: cursor ?? data.cursor,
-    });
+    dataByProjectId.set(projectId, { ...data, cursor: cursor ?? data.cursor });
     return Promise.resolve();
   };
 
@@ -44,12 +42,13 @@ export const createMemoryReplica = (): Replica => {
     getCursor: (projectId) =>
       Promise.resolve(dataByProjectId.get(projectId)?.cursor ?? null),
     getRecords: (projectId, collections = COLLECTIONS) => {
-      const entries = [
-        ...(dataByProjectId.get(projectId)?.entries.values() ?? []),
-      ];
+      const tables = dataByProjectId.get(projectId)?.tables ?? {};
       return Promise.resolve(
-        groupRecords(
-          entries.filter(({ collection }) => collections.includes(collection)),
+        Object.fromEntries(
+          collections.map((name) => [
+            name,
+            [...(tables[name]?.values() ?? [])],
+          ]),
         ),
       );
     },

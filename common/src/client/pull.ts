@@ -5,11 +5,13 @@ import {
   type Records,
 } from "../schemas/records/collections";
 import { pullResponseSchema, type PullResponse } from "../schemas/sync";
-import type { JsonApi } from "./api";
+import { REQUEST_TIMEOUT_MS, type JsonApi } from "./api";
 import { TransientError } from "./errors";
 
 const MIN_PAGE_SIZE = 5;
 const PAGE_SIZE_DIVISOR = 4;
+// On a slower link, pages that download together could time out.
+const MAX_PREFETCH_PAGE_MS = REQUEST_TIMEOUT_MS / 5;
 
 interface PullRequest {
   projectId: string;
@@ -23,34 +25,49 @@ type PullChanges = (request: PullRequest) => Promise<void>;
 export const createPuller = (api: JsonApi): PullChanges => {
   let pageSize = MAX_PULL_PAGE_SIZE;
 
-  const shrinkPageOnTimeout = (error: unknown): never => {
-    if (error instanceof TransientError && error.code === "timeout") {
-      pageSize = Math.max(
-        MIN_PAGE_SIZE,
-        Math.floor(pageSize / PAGE_SIZE_DIVISOR),
-      );
+  const fetchPage = async (
+    projectId: string,
+    since: string | null,
+  ): Promise<PullResponse> => {
+    const limit = pageSize;
+    try {
+      return await api.request({
+        method: "GET",
+        path: "/sync",
+        query: { projectId, since, limit },
+        schema: pullResponseSchema,
+      });
+    } catch (error) {
+      if (error instanceof TransientError && error.code === "timeout")
+        pageSize = Math.max(
+          MIN_PAGE_SIZE,
+          Math.floor(limit / PAGE_SIZE_DIVISOR),
+        );
+      throw error;
     }
-    throw error;
   };
 
   return async ({ projectId, since, storePage }) => {
-    const fetchPage = (cursor: string | null): Promise<PullResponse> =>
-      api
-        .request({
-          method: "GET",
-          path: "/sync",
-          query: { projectId, since: cursor, limit: pageSize },
-          schema: pullResponseSchema,
-        })
-        .catch(shrinkPageOnTimeout);
+    const requestsByCursor = new Map<string, Promise<PullResponse>>();
+    const requestPage = (cursor: string): Promise<PullResponse> => {
+      const request =
+        requestsByCursor.get(cursor) ?? fetchPage(projectId, cursor);
+      requestsByCursor.set(cursor, request);
+      return request;
+    };
 
-    let page = await fetchPage(since);
+    const startTime = Date.now();
+    let page = await fetchPage(projectId, since);
+    const canPrefetch = Date.now() - startTime < MAX_PREFETCH_PAGE_MS;
+
     while (page.hasMore) {
-      // The next page downloads while this one is stored.
-      [page] = await Promise.all([
-        fetchPage(page.cursor),
-        storePage(page.records, page.cursor),
-      ]);
+      const { records, cursor, nextCursors = [] } = page;
+      const nextPage = requestPage(cursor);
+      // A prefetched page, or its failure, counts only if a later page ends at its cursor.
+      for (const nextCursor of canPrefetch ? nextCursors : [])
+        requestPage(nextCursor).catch(() => undefined);
+      [page] = await Promise.all([nextPage, storePage(records, cursor)]);
+      requestsByCursor.delete(cursor);
     }
     if (page.cursor !== since) await storePage(page.records, page.cursor);
     pageSize = MAX_PULL_PAGE_SIZE;

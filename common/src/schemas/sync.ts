@@ -40,6 +40,8 @@ export const pullRequestSchema = z.object({
 export const pullResponseSchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** The `cursor`s that the next pages will have, unless records change or are large. */
+  nextCursors: z.array(z.string()).optional(),
   records: recordsSchema,
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -60,7 +60,7 @@ export const endSession = (): void => {
   useSessionStore.setState({ session: null });
 };
 
-const startSession = (user: User): void => {
+const startSession = (user: User, projectId?: string): void => {
   const api = createWebApi(endSession);
   const client = createReplicaClient({
     api,
@@ -69,6 +69,7 @@ const startSession = (user: User): void => {
     createSocket: (url) => new WebSocket(url),
     onError: reportError,
   });
+  if (projectId) client.openProject(projectId).catch(reportError);
   watchProfile(api, client, setSessionUser);
   client.socket.connect();
   void client.refresh();
@@ -76,7 +77,8 @@ const startSession = (user: User): void => {
   useSessionStore.setState({ session: { user, api, client } });
 };
 
-export const restoreSession = async (): Promise<void> => {
+/** @param projectId - The project that the URL names, whose pull then precedes the first render. */
+export const restoreSession = async (projectId?: string): Promise<void> => {
   try {
     startSession(
       await anonymousApi.request({
@@ -84,6 +86,7 @@ export const restoreSession = async (): Promise<void> => {
         path: "/me",
         schema: userSchema,
       }),
+      projectId,
     );
   } catch (error) {
     if (!(error instanceof TransientError && error.code === "unauthorized"))
