@@ -9,6 +9,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,6 +17,7 @@ export const SearchField = ({
   label,
   value,
   onChange,
+  onFocus,
   style,
 }: SearchFieldProps): ReactNode => {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export const SearchField = ({
       style={[styles.search, style]}
       inputStyle={styles.searchInput}
       onChangeText={onChange}
+      onFocus={onFocus}
     />
   );
 };

@@ -9,6 +9,7 @@ import { getSubtreeIds } from "../rules/stageTree";
 import type { NoteFilter, NoteShortcut } from "../schemas/noteFilter";
 import type { Note } from "../schemas/records/notes";
 import { normalizeText } from "./normalizeText";
+import { getSearchText } from "./searchText";
 import { getSortedNotes } from "./sortNotes";
 
 export interface FilterContext {
@@ -19,17 +20,6 @@ export interface FilterContext {
 }
 
 type Predicate = (note: Note) => boolean;
-
-const searchTextCache = new WeakMap<Note, string>();
-
-const getSearchText = (note: Note): string => {
-  let text = searchTextCache.get(note);
-  if (text === undefined) {
-    text = normalizeText(`${note.title}\n${note.location ?? ""}\n${note.body}`);
-    searchTextCache.set(note, text);
-  }
-  return text;
-};
 
 const createQueryPredicate = (query: string): Predicate => {
   const noteNumber = Number(/^#?\s*(\d+)$/.exec(query)?.[1]);

@@ -8,6 +8,7 @@ import {
   listCitedItemOptions,
   listStageOptions,
 } from "@chalkline/common/search/filterOptions";
+import { prepareSearch } from "@chalkline/common/search/searchText";
 import { useProject } from "@web/context/ProjectContext";
 import { X } from "lucide-react";
 import {
@@ -30,6 +31,7 @@ const SearchInput = ({
   onChange: (query: string) => void;
 }): ReactNode => {
   const { t } = useTranslation();
+  const { records } = useProject();
   const [typedText, setTypedText] = useState<string | null>(null);
   return (
     <input
@@ -42,6 +44,7 @@ const SearchInput = ({
         setTypedText(target.value);
         onChange(target.value.trim());
       }}
+      onFocus={() => void prepareSearch(records.getAll("notes"))}
       onBlur={() => {
         setTypedText(null);
       }}

@@ -1,9 +1,11 @@
 import { Chip } from "@app/components/Chip";
 import { SearchField } from "@app/components/SearchField";
 import { useProject } from "@app/context/ProjectContext";
+import { useSession } from "@app/context/SessionContext";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
 import { canInspect } from "@chalkline/common/rules/permissions";
 import { NOTE_SHORTCUTS } from "@chalkline/common/schemas/noteFilter";
+import { prepareSearch } from "@chalkline/common/search/searchText";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -20,6 +22,7 @@ export const NoteFilterBar = ({
   const { t } = useTranslation();
   const styles = useListStyles();
   const shared = useSharedStyles();
+  const { client } = useSession();
   const shortcuts = canInspect(useProject().actor)
     ? NOTE_SHORTCUTS
     : RESPONSIBLE_SHORTCUTS;
@@ -33,6 +36,9 @@ export const NoteFilterBar = ({
           onChange={(query) => {
             onChange({ ...filter, query });
           }}
+          onFocus={() =>
+            void prepareSearch(client.store.getState().records.getAll("notes"))
+          }
         />
         <NoteFilterButton offersVoided filter={filter} onChange={onChange} />
       </View>
