@@ -9,7 +9,7 @@ import { alertDataSchema } from "@chalkline/common/schemas/alerts";
 import { MAX_ALERT_LEAD_DAYS } from "@chalkline/common/schemas/limits";
 import type { Project } from "@chalkline/common/schemas/records/projects";
 import { addDays } from "date-fns/addDays";
-import { and, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
@@ -138,9 +138,11 @@ export const deliverAlerts = async (
 ): Promise<void> => {
   const { database, logger } = context;
   const now = context.getNow();
-  await database
-    .delete(alertDeliveries)
-    .where(lt(alertDeliveries.start, getStartRange(now).first));
+  // Waiting for rows that `pushAlerts` is updating could deadlock with it.
+  await database.execute(sql`
+    delete from alert_deliveries where ctid in (
+      select ctid from alert_deliveries
+      where start < ${getStartRange(now).first} for update skip locked)`);
 
   const projectIds = projectId
     ? [projectId]

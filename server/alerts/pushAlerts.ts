@@ -70,7 +70,7 @@ export const pushAlerts = async (
   await database.execute(sql`
     update alert_deliveries set is_pushed = true
     from jsonb_to_recordset(${JSON.stringify(pushedDeliveries)}) as ("userId" uuid, "activityId" uuid)
-    where user_id = "userId" and activity_id = "activityId"`);
+    where project_id = ${projectId} and user_id = "userId" and activity_id = "activityId"`);
 };
 
 export const listPushedDeliveries = (
