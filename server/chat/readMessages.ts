@@ -2,8 +2,6 @@ import { and, eq, getTableColumns, gt, type SQL } from "drizzle-orm";
 import type { Database } from "../database/connection";
 import { messages } from "../database/schema/chat";
 
-const PAGE_SIZE = 200;
-
 /** Serializes to the message that clients receive. */
 export type StoredMessage = Omit<
   typeof messages.$inferSelect,
@@ -23,20 +21,20 @@ export const findMessage = async (
   return message;
 };
 
-/** Returns the first messages that meet `condition` and follow the sequence `after`. */
+/** Returns the first `limit` messages that meet `condition` and follow the sequence `after`. */
 export const readMessagePage = async (
   database: Database,
   condition: SQL,
-  after: number,
+  { after, limit }: { after: number; limit: number },
 ): Promise<{ messages: StoredMessage[]; hasMore: boolean }> => {
   const rows = await database
     .select(MESSAGE_COLUMNS)
     .from(messages)
     .where(and(condition, gt(messages.sequence, after)))
     .orderBy(messages.sequence)
-    .limit(PAGE_SIZE + 1);
+    .limit(limit + 1);
   return {
-    messages: rows.slice(0, PAGE_SIZE),
-    hasMore: rows.length > PAGE_SIZE,
+    messages: rows.slice(0, limit),
+    hasMore: rows.length > limit,
   };
 };

@@ -82,7 +82,7 @@ const acceptMessage = async (
   send("message:new", storedMessage);
 };
 
-/** Handles `message:send`. A fault of ours gets no reply, so the client sends again. */
+/** Handles `message:send`. A fault of ours closes the socket, so the client sends again. */
 export const receiveMessage = async (
   context: ServerContext,
   connection: Connection,

@@ -160,6 +160,17 @@ describe("catching up", () => {
     });
   });
 
+  it("ends a page at `limit`", async () => {
+    const firstMessage = await sendMessage();
+    await sendMessage();
+
+    expect(
+      await requireSuccess(
+        team.manager.http.get(`/projects/${chatId}/messages?limit=1`),
+      ),
+    ).toMatchObject({ messages: [firstMessage], hasMore: true });
+  });
+
   it("skips no message while ten sockets write through two servers", async () => {
     const sockets = await Promise.all(
       Array.from({ length: 10 }, (_, index) =>

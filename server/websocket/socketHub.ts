@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers";
 import { parseSocketFrame } from "@chalkline/common/schemas/socket";
 import type { Logger } from "pino";
 import type { WebSocket } from "ws";
@@ -5,6 +6,8 @@ import type { WebSocket } from "ws";
 const HEARTBEAT_INTERVAL_MS = 30_000;
 // A client this far behind is disconnected, and catches up with a pull.
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+// Keeps a frame that always fails from causing a rapid series of reconnections.
+const CLOSE_AFTER_FAILURE_MS = 5_000;
 
 export interface Connection {
   userId: string;
@@ -69,13 +72,22 @@ export const createSocketHub = (logger: Logger): SocketHub => {
       },
     };
     let lastFrame = Promise.resolve();
+    let hasFailed = false;
     socket.on("message", (bytes: Buffer) => {
       const frame = parseSocketFrame(bytes.toString());
       if (!frame) return;
       lastFrame = lastFrame
-        .then(() => frameHandlers.get(frame.event)?.(connection, frame.data))
+        .then(async () => {
+          if (!hasFailed)
+            await frameHandlers.get(frame.event)?.(connection, frame.data);
+        })
         .catch((error: unknown) => {
           logger.error({ error, event: frame.event }, "Socket frame failed");
+          // Later frames would overtake this one. The client reconnects and sends them all again.
+          hasFailed = true;
+          setTimeout(() => {
+            socket.terminate();
+          }, CLOSE_AFTER_FAILURE_MS).unref();
         });
     });
   };

@@ -6,10 +6,8 @@ import {
 } from "../schemas/records/collections";
 import { pullResponseSchema, type PullResponse } from "../schemas/sync";
 import { REQUEST_TIMEOUT_MS, type JsonApi } from "./api";
-import { TransientError } from "./errors";
+import { createAdaptivePageSize } from "./pageSize";
 
-const MIN_PAGE_SIZE = 5;
-const PAGE_SIZE_DIVISOR = 4;
 // On a slower link, pages that download together could time out.
 const MAX_PREFETCH_PAGE_MS = REQUEST_TIMEOUT_MS / 5;
 
@@ -23,29 +21,20 @@ type PullChanges = (request: PullRequest) => Promise<void>;
 
 /** Returns a function that pulls every page after `since`, shrinking pages after a timeout. */
 export const createPuller = (api: JsonApi): PullChanges => {
-  let pageSize = MAX_PULL_PAGE_SIZE;
+  const pageSize = createAdaptivePageSize(MAX_PULL_PAGE_SIZE);
 
-  const fetchPage = async (
+  const fetchPage = (
     projectId: string,
     since: string | null,
-  ): Promise<PullResponse> => {
-    const limit = pageSize;
-    try {
-      return await api.request({
+  ): Promise<PullResponse> =>
+    pageSize.requestPage((limit) =>
+      api.request({
         method: "GET",
         path: "/sync",
         query: { projectId, since, limit },
         schema: pullResponseSchema,
-      });
-    } catch (error) {
-      if (error instanceof TransientError && error.code === "timeout")
-        pageSize = Math.max(
-          MIN_PAGE_SIZE,
-          Math.floor(limit / PAGE_SIZE_DIVISOR),
-        );
-      throw error;
-    }
-  };
+      }),
+    );
 
   return async ({ projectId, since, storePage }) => {
     const requestsByCursor = new Map<string, Promise<PullResponse>>();
@@ -70,7 +59,7 @@ export const createPuller = (api: JsonApi): PullChanges => {
       requestsByCursor.delete(cursor);
     }
     if (page.cursor !== since) await storePage(page.records, page.cursor);
-    pageSize = MAX_PULL_PAGE_SIZE;
+    pageSize.reset();
   };
 };
 

@@ -27,6 +27,7 @@ export const MAX_ATTACHMENT_BYTES = 50 * MEGABYTE;
 
 export const MAX_SYNC_OPERATIONS = 1_000;
 export const MAX_SYNC_BODY_BYTES = 10 * MEGABYTE;
+export const MAX_MESSAGE_PAGE_SIZE = 2_000;
 export const MAX_PULL_PAGE_SIZE = 5_000;
 export const MAX_SOCKET_RECORDS = 50;
 

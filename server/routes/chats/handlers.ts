@@ -2,6 +2,7 @@ import {
   readMarkerListSchema,
   type ReadMarker,
 } from "@chalkline/common/schemas/chat";
+import { MAX_MESSAGE_PAGE_SIZE } from "@chalkline/common/schemas/limits";
 import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import { readMessagePage } from "../../chat/readMessages";
@@ -13,8 +14,16 @@ import { requireProjectAccess, type ProjectAccess } from "../access";
 import { getUserId } from "../auth/middleware";
 import { getIdParam, type Handlers } from "../request";
 
+const DEFAULT_PAGE_SIZE = 200;
+
 const pageQuerySchema = z.object({
   after: z.coerce.number().pipe(z.int32().min(0)).default(0),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .transform((limit) => Math.min(limit, MAX_MESSAGE_PAGE_SIZE))
+    .default(DEFAULT_PAGE_SIZE),
 });
 
 const listReadMarkers = (
@@ -37,17 +46,17 @@ export const createChatHandlers = ({
   "listThreadMessages" | "listProjectMessages" | "advanceReadMarkers"
 > => ({
   listThreadMessages: async (request, response) => {
-    const { after } = pageQuerySchema.parse(request.query);
+    const range = pageQuerySchema.parse(request.query);
     const thread = await requireThread(
       database,
       getUserId(request),
       getIdParam(request),
     );
-    response.json(await readMessagePage(database, isInThread(thread), after));
+    response.json(await readMessagePage(database, isInThread(thread), range));
   },
 
   listProjectMessages: async (request, response) => {
-    const { after } = pageQuerySchema.parse(request.query);
+    const range = pageQuerySchema.parse(request.query);
     const access = await requireProjectAccess(
       database,
       getUserId(request),
@@ -56,7 +65,7 @@ export const createChatHandlers = ({
     const page = await readMessagePage(
       database,
       eq(messages.projectId, access.project.id),
-      after,
+      range,
     );
     response.json({
       ...page,

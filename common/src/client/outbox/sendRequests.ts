@@ -13,6 +13,9 @@ import type { SenderContext } from "./senderContext";
 import { sendMessage } from "./sendMessage";
 import { getNoteSaves } from "./syncState";
 
+// The server handles a socket's frames in order, so messages need not wait for each other.
+const MAX_IN_FLIGHT = { message: 20, forward: 1, report: 1 };
+
 /** A request follows its notes' earlier operations; a forward, their photos too. */
 const listReadyRequests = (entries: readonly OutboxEntry[]): RequestEntry[] => {
   const unblockedEntries = new Set(getUnblockedEntries(entries));
@@ -62,6 +65,28 @@ const sendRequest = async (
   }
 };
 
+/** Deletes the entry once it is sent, or marks it as failed when it is refused. */
+const processRequest = async (
+  context: SenderContext,
+  request: RequestEntry,
+): Promise<void> => {
+  const { outbox } = context;
+  const { sequence } = request;
+  try {
+    await sendRequest(context, request);
+    await outbox.updateEntries((entry) =>
+      entry.sequence === sequence ? null : entry,
+    );
+  } catch (error) {
+    if (!(error instanceof RefusalError)) throw error;
+    await outbox.updateEntries((entry) =>
+      entry.sequence === sequence
+        ? { ...entry, failure: toErrorBody(error) }
+        : entry,
+    );
+  }
+};
+
 /** Sends the queued requests of one kind, in order, until none is ready. */
 export const sendRequests = async (
   context: SenderContext,
@@ -69,27 +94,13 @@ export const sendRequests = async (
 ): Promise<void> => {
   const { outbox, replicaClient } = context;
   if (!outbox.getEntries().some((entry) => entry.kind === kind)) return;
-  const findNextRequest = (): RequestEntry | undefined =>
+  const takeBatch = (): RequestEntry[] =>
     kind === "message" && !replicaClient.socket.isOpen()
-      ? undefined
-      : listReadyRequests(outbox.getEntries()).find(
-          (entry) => entry.kind === kind,
-        );
+      ? []
+      : listReadyRequests(outbox.getEntries())
+          .filter((entry) => entry.kind === kind)
+          .slice(0, MAX_IN_FLIGHT[kind]);
 
-  for (let request = findNextRequest(); request; request = findNextRequest()) {
-    const { sequence } = request;
-    try {
-      await sendRequest(context, request);
-      await outbox.updateEntries((entry) =>
-        entry.sequence === sequence ? null : entry,
-      );
-    } catch (error) {
-      if (!(error instanceof RefusalError)) throw error;
-      await outbox.updateEntries((entry) =>
-        entry.sequence === sequence
-          ? { ...entry, failure: toErrorBody(error) }
-          : entry,
-      );
-    }
-  }
+  for (let batch = takeBatch(); batch.length > 0; batch = takeBatch())
+    await Promise.all(batch.map((request) => processRequest(context, request)));
 };

@@ -2,16 +2,18 @@ import type { AppSession } from "@app/app/session";
 import { createSessionTask } from "@app/services/sessionTask";
 import { emptyResponseSchema } from "@chalkline/common/client/api";
 import { RefusalError } from "@chalkline/common/client/errors";
+import { createAdaptivePageSize } from "@chalkline/common/client/pageSize";
 import {
   messageSchema,
   projectMessagePageSchema,
   type Message,
 } from "@chalkline/common/schemas/chat";
+import { MAX_MESSAGE_PAGE_SIZE } from "@chalkline/common/schemas/limits";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createChatHistory } from "./chatHistory";
 
 interface ChatState {
-  /** By chat id, for the threads that have unread messages. */
+  /** By chat id; a thread without unread messages may be absent. */
   unreadCounts: ReadonlyMap<string, number>;
   /** The projects that have caught up since the app started. */
   syncedProjectIds: ReadonlySet<string>;
@@ -41,6 +43,7 @@ export const createChatClient = (session: AppSession): ChatClient => {
     unreadCounts: new Map(),
     syncedProjectIds: new Set(),
   }));
+  const pageSize = createAdaptivePageSize(MAX_MESSAGE_PAGE_SIZE);
   const listeners = new Set<MessageListener>();
 
   /** The active project comes first. */
@@ -74,6 +77,13 @@ export const createChatClient = (session: AppSession): ChatClient => {
     store.setState({ unreadCounts: await history.countUnread(userId) });
   };
 
+  const updateUnreadCount = async (chatId: string): Promise<void> => {
+    const count = (await history.countUnread(userId, chatId)).get(chatId) ?? 0;
+    store.setState(({ unreadCounts }) => ({
+      unreadCounts: new Map(unreadCounts).set(chatId, count),
+    }));
+  };
+
   const storeMessages = (
     projectId: string,
     after: number,
@@ -87,12 +97,14 @@ export const createChatClient = (session: AppSession): ChatClient => {
   const pullMessages = async (projectId: string): Promise<void> => {
     for (let hasMore = true; hasMore;) {
       const after = await history.getCursor(projectId);
-      const page = await api.request({
-        method: "GET",
-        path: `/projects/${projectId}/messages`,
-        query: { after },
-        schema: projectMessagePageSchema,
-      });
+      const page = await pageSize.requestPage((limit) =>
+        api.request({
+          method: "GET",
+          path: `/projects/${projectId}/messages`,
+          query: { after, limit },
+          schema: projectMessagePageSchema,
+        }),
+      );
       if (!canStore(projectId)) return;
       await Promise.all([
         history.putReadMarkers(projectId, page.readMarkers, {
@@ -102,6 +114,7 @@ export const createChatClient = (session: AppSession): ChatClient => {
       ]);
       ({ hasMore } = page);
     }
+    pageSize.reset();
     await updateUnreadCounts();
     store.setState(({ syncedProjectIds }) => ({
       syncedProjectIds: new Set(syncedProjectIds).add(projectId),
@@ -132,11 +145,11 @@ export const createChatClient = (session: AppSession): ChatClient => {
   });
 
   const receiveMessage = async (message: Message): Promise<void> => {
-    const { projectId, sequence } = message;
+    const { projectId, chatId, sequence } = message;
     if (!canStore(projectId)) return;
     await storeMessages(projectId, sequence - 1, [message]);
     if ((await history.getCursor(projectId)) < sequence) catchUp();
-    await updateUnreadCounts();
+    await updateUnreadCount(chatId);
   };
 
   client.socket.onEvent("message:new", messageSchema, (message) => {
@@ -172,7 +185,7 @@ export const createChatClient = (session: AppSession): ChatClient => {
       await history.putReadMarkers(projectId, [{ chatId, sequence }], {
         isConfirmed: false,
       });
-      await updateUnreadCounts();
+      await updateUnreadCount(chatId);
       sendReadMarkers();
     },
   };

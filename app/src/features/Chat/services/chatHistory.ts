@@ -20,8 +20,11 @@ interface ChatHistory {
     newMessages: Message[],
   ) => Promise<void>;
   listThread: (projectId: string, chatId: string) => Promise<Message[]>;
-  /** Counts other users' messages after each thread's read marker, by chat id. */
-  countUnread: (userId: string) => Promise<Map<string, number>>;
+  /** Counts other users' messages after the read marker, by chat id: in one thread, or in all. */
+  countUnread: (
+    userId: string,
+    chatId?: string,
+  ) => Promise<Map<string, number>>;
   /** A marker only moves forward. `isConfirmed` says that the server has it. */
   putReadMarkers: (
     projectId: string,
@@ -51,10 +54,12 @@ export const createChatHistory = ({
     const lastMessage = newMessages.at(-1);
     if (!lastMessage) return;
     await runTransaction(async (transaction) => {
-      await transaction
-        .insert(messages)
-        .values(newMessages)
-        .onConflictDoNothing();
+      await transaction.run(sql`
+        insert into messages (id, project_id, chat_id, sequence, author_id, text, pdf_url, pdf_name, created_at)
+        select value ->> 'id', value ->> 'projectId', value ->> 'chatId', value ->> 'sequence', value ->> 'authorId',
+          value ->> 'text', value ->> 'pdfUrl', value ->> 'pdfName', value ->> 'createdAt'
+        from json_each(${JSON.stringify(newMessages)}) where true
+        on conflict do nothing`);
       await transaction.run(sql`
         insert into message_cursors (project_id, sequence)
         select ${projectId}, ${lastMessage.sequence} where ${selectCursor(projectId)} >= ${after}
@@ -72,7 +77,7 @@ export const createChatHistory = ({
         ),
     ),
 
-  countUnread: async (userId) => {
+  countUnread: async (userId, chatId) => {
     const rows = await runTransaction((transaction) =>
       transaction
         .select({ chatId: messages.chatId, unreadCount: count() })
@@ -86,6 +91,7 @@ export const createChatHistory = ({
         )
         .where(
           and(
+            chatId ? eq(messages.chatId, chatId) : undefined,
             ne(messages.authorId, userId),
             gt(messages.sequence, sql`coalesce(${readMarkers.sequence}, 0)`),
           ),
