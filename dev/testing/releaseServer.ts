@@ -12,12 +12,12 @@ export interface ReleaseServer {
   getLog: () => string;
 }
 
-/** Starts the output of `npm run build` on a free loopback port, with `settings` as its environment. */
+/** Starts the output of `npm run build` on loopback, with `settings` as its environment. */
 export const startReleaseServer = async (
   settings: Record<string, string>,
 ): Promise<ReleaseServer> => {
   const child = spawn(process.execPath, START_ARGUMENTS, {
-    env: { ...settings, NODE_ENV: "production", HOST: "127.0.0.1", PORT: "0" },
+    env: { NODE_ENV: "production", HOST: "127.0.0.1", PORT: "0", ...settings },
   });
   let log = "";
   for (const stream of [child.stdout, child.stderr])
