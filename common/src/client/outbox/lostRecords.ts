@@ -1,6 +1,7 @@
+import { v4 as createUuid } from "uuid";
 import type { RecordReader } from "../../records/recordIndex";
 import { findMembership } from "../../rules/members";
-import type { Operation, OperationInput } from "../../schemas/operations";
+import type { Operation } from "../../schemas/operations";
 import {
   getNoteFields,
   type Note,
@@ -8,17 +9,17 @@ import {
   type NotePhoto,
 } from "../../schemas/records/notes";
 
-/** One project, as the phone last saw it and as the restored server has it. */
+/** One project, as the phone of `userId` last saw it and as the restored server has it. */
 export interface RestoreDiff {
   previous: RecordReader;
   restored: RecordReader;
+  userId: string;
 }
 
 /** Returns the user's photos of a note whose bytes the restored server lacks. */
 export const listLostPhotos = (
-  { previous, restored }: RestoreDiff,
+  { previous, restored, userId }: RestoreDiff,
   noteId: string,
-  userId: string,
 ): NotePhoto[] =>
   previous.getByNote("notePhotos", noteId).filter(({ id, createdBy }) => {
     const restoredPhoto = restored.get("notePhotos", id);
@@ -29,11 +30,17 @@ export const listLostPhotos = (
     );
   });
 
-export const rebuildPhotoSave = (photo: NotePhoto): OperationInput => {
+/** @param restoredPhoto - The server's version, if it has one. */
+export const rebuildPhotoSave = (
+  photo: NotePhoto,
+  restoredPhoto?: NotePhoto,
+): Operation => {
   const { id, noteId, kind, width, height, capturedAt, caption, annotations } =
     photo;
   const editTimes = Object.values(photo.fieldEdits ?? {}).map(({ at }) => at);
   return {
+    id: createUuid(),
+    projectId: photo.projectId,
     type: "photo.save",
     payload: {
       id,
@@ -44,34 +51,43 @@ export const rebuildPhotoSave = (photo: NotePhoto): OperationInput => {
       capturedAt,
       caption,
       annotations,
+      previous: restoredPhoto,
       updatedAt: editTimes.sort().at(-1),
     },
   };
 };
 
-/** Returns the operations that create `note` again, with its latest content, `photos` and links. */
-export const rebuildNote = (
-  { previous, restored }: RestoreDiff,
+/** Returns the operations for `photos` and, on its author's phone, for `note` and its links if they are lost. */
+export const rebuildRecords = (
+  { previous, restored, userId }: RestoreDiff,
   note: Note,
   photos: NotePhoto[],
-): OperationInput[] => {
-  const { id, createdAt, updatedAt } = note;
-  const { isVoided, ...fields } = getNoteFields(note);
-  const operations: OperationInput[] = [
-    { type: "note.create", payload: { ...fields, id, createdAt } },
-    ...photos.map(rebuildPhotoSave),
-    ...previous
-      .getByNote("noteLinks", id)
-      .filter(({ libraryItemId }) =>
-        restored.get("libraryItems", libraryItemId),
-      )
-      .map((link) => ({ type: "link.save" as const, payload: link })),
-  ];
-  if (isVoided)
-    operations.push({
-      type: "note.update",
-      payload: { id, changes: { isVoided }, updatedAt },
+): Operation[] => {
+  const { projectId, createdAt } = note;
+  const operations = photos.map((photo) => rebuildPhotoSave(photo));
+  if (note.authorId !== userId) return operations;
+
+  if (!restored.get("notes", note.id)) {
+    const payload = { ...getNoteFields(note), id: note.id, createdAt };
+    operations.unshift({
+      id: createUuid(),
+      projectId,
+      type: "note.create",
+      payload,
     });
+  }
+  for (const link of previous.getByNote("noteLinks", note.id)) {
+    if (
+      !restored.get("noteLinks", link.id) &&
+      restored.get("libraryItems", link.libraryItemId)
+    )
+      operations.push({
+        id: createUuid(),
+        projectId,
+        type: "link.save",
+        payload: link,
+      });
+  }
   return operations;
 };
 

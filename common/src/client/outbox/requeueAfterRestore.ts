@@ -1,4 +1,3 @@
-import { v4 as createUuid } from "uuid";
 import type { Note } from "../../schemas/records/notes";
 import {
   clearFailure,
@@ -7,11 +6,11 @@ import {
   type OutboxEntry,
   type SaveEntry,
 } from "./entries";
+import { rebuildChanges } from "./lostChanges";
 import {
   dropLostReferences,
   listLostPhotos,
-  rebuildNote,
-  rebuildPhotoSave,
+  rebuildRecords,
   type RestoreDiff,
 } from "./lostRecords";
 import type { Outbox } from "./outbox";
@@ -24,40 +23,38 @@ interface RequeueContext extends RestoreDiff {
   outbox: Outbox;
   photoStorage: PhotoStorage;
   projectId: string;
-  userId: string;
   now: Date;
 }
 
-const buildEntry = async (
+/** Changes are a separate entry, since one may be rejected until another user's phone has synced. */
+const buildEntries = async (
   context: RequeueContext,
   note: Note,
-): Promise<NewEntry<SaveEntry>> => {
-  const { restored, photoStorage, projectId, userId } = context;
-  const lostPhotos = listLostPhotos(context, note.id, userId);
+): Promise<NewEntry<SaveEntry>[]> => {
+  const { photoStorage, projectId } = context;
+  const lostPhotos = listLostPhotos(context, note.id);
   const files = await Promise.all(lostPhotos.map(photoStorage.reclaimFile));
   const photos = lostPhotos.filter((_, index) => files[index]);
-  const isNoteLost =
-    note.authorId === userId && !restored.get("notes", note.id);
-  const inputs = isNoteLost
-    ? rebuildNote(context, note, photos)
-    : photos.map(rebuildPhotoSave);
-  return {
-    kind: "save",
-    projectId,
-    noteId: note.id,
-    title: note.title,
-    operations: inputs.map((input) => ({
-      ...input,
-      id: createUuid(),
+  return [
+    {
+      operations: rebuildRecords(context, note, photos),
+      photoFiles: files.filter((file) => file !== null),
+    },
+    { operations: rebuildChanges(context, note), photoFiles: [] },
+  ]
+    .filter(({ operations }) => operations.length > 0)
+    .map((content) => ({
+      ...content,
+      kind: "save",
       projectId,
-    })),
-    confirmedOperationIds: [],
-    photoFiles: files.filter((file) => file !== null),
-  };
+      noteId: note.id,
+      title: note.title,
+      confirmedOperationIds: [],
+    }));
 };
 
 /**
- * Queues the user's notes and cached photos that a restored server lacks,
+ * Queues the user's notes, changes and cached photos that a restored server lacks,
  * ahead of the entries that may depend on them. Every operation in them is
  * idempotent, so an interrupted run is simply repeated.
  */
@@ -66,10 +63,8 @@ export const requeueAfterRestore = async (
 ): Promise<void> => {
   const { previous, restored, outbox, projectId, now } = context;
   const newEntries: NewEntry<SaveEntry>[] = [];
-  for (const note of previous.getAll("notes")) {
-    const entry = await buildEntry(context, note);
-    if (entry.operations.length > 0) newEntries.push(entry);
-  }
+  for (const note of previous.getAll("notes"))
+    newEntries.push(...(await buildEntries(context, note)));
   const projectName = restored.get("projects", projectId)?.name ?? "";
   await outbox.prependEntries(
     newEntries.map((entry) => ({
