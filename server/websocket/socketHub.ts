@@ -1,4 +1,4 @@
-import { setTimeout } from "node:timers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { parseSocketFrame } from "@chalkline/common/schemas/socket";
 import type { Logger } from "pino";
 import type { WebSocket } from "ws";
@@ -81,13 +81,12 @@ export const createSocketHub = (logger: Logger): SocketHub => {
           if (!hasFailed)
             await frameHandlers.get(frame.event)?.(connection, frame.data);
         })
-        .catch((error: unknown) => {
+        .catch(async (error: unknown) => {
           logger.error({ error, event: frame.event }, "Socket frame failed");
           // Later frames would overtake this one. The client reconnects and sends them all again.
           hasFailed = true;
-          setTimeout(() => {
-            socket.terminate();
-          }, CLOSE_AFTER_FAILURE_MS).unref();
+          await sleep(CLOSE_AFTER_FAILURE_MS, undefined, { ref: false });
+          socket.terminate();
         });
     });
   };
