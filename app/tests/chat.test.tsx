@@ -4,6 +4,7 @@ import {
   sendChatMessage,
   uploadPdf,
 } from "@chalkline/dev/testing/chat";
+import { deleteUser } from "@chalkline/dev/testing/deletion";
 import { createNote } from "@chalkline/dev/testing/notes";
 import { createTeam } from "@chalkline/dev/testing/projects";
 import { startTestServer } from "@chalkline/dev/testing/server";
@@ -264,6 +265,25 @@ describe("PDF attachments", () => {
     await pressControl("Método.pdf");
 
     await waitFor(() => expect(device.documents.openedFiles).toHaveLength(2));
+  });
+
+  it("downloads a PDF again after a member's data deletion", async () => {
+    await sendChatMessage(server.url, team.responsible, {
+      chatId: team.project.id,
+      text: "Bye",
+    });
+    const { device } = await receivePdf();
+    await pressControl("Método.pdf");
+    await waitFor(() => expect(device.documents.openedFiles).toHaveLength(1));
+
+    await deleteUser(server, team.responsible);
+    await screen.findByText("Former member");
+    await pressControl("Método.pdf");
+    await waitFor(() => expect(device.documents.openedFiles).toHaveLength(2));
+
+    expect(
+      device.link.requestLog.filter((line) => line.startsWith("GET /media")),
+    ).toHaveLength(2);
   });
 
   it("sends a PDF that was attached offline, after an upgrade has cleared the cache", async () => {

@@ -1,5 +1,5 @@
 import { groupRecords } from "@chalkline/common/schemas/records/collections";
-import { and, eq, or, sql } from "drizzle-orm";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { isAnyId, selectRecordRows } from "../database/readRecords";
@@ -30,20 +30,18 @@ const deleteOrganization = async (
     .where(eq(organizations.id, organizationId));
 };
 
+const isMembershipOf = (userId: string): SQL =>
+  sql`${IS_MEMBERSHIP} and data->>'userId' = ${userId}`;
+
+/** In any organization, since a note can be forwarded to a non-member. */
+const isDispatchTo = (email: string): SQL =>
+  sql`collection = 'dispatches' and data->>'recipient' = ${email}`;
+
 /** Memberships and Dispatches are the only synced records that copy a name or address. */
 const anonymizeRecords = async (
   database: Database,
-  userId: string,
-  email: string,
+  namesUser: SQL | undefined,
 ): Promise<void> => {
-  const namesUser = or(
-    and(IS_MEMBERSHIP, sql`data->>'userId' = ${userId}`),
-    // In any organization, since a note can be forwarded to a non-member.
-    and(
-      eq(records.collection, "dispatches"),
-      sql`data->>'recipient' = ${email}`,
-    ),
-  );
   const groups = await database
     .select({
       organizationId: records.organizationId,
@@ -81,6 +79,15 @@ const anonymizeRecords = async (
   }
 };
 
+/** Phones discard their copies of PDFs when a deleted user's membership gets a new version. */
+export const anonymizePdfs = async (
+  context: ServerContext,
+  userId: string,
+): Promise<void> => {
+  if ((await removeUserFromPdfs(context, userId)) > 0)
+    await anonymizeRecords(context.database, isMembershipOf(userId));
+};
+
 /** Every step may be repeated. Jobs, logs and history hold ids only, and need no step. */
 export const eraseUser = async (
   context: ServerContext,
@@ -94,8 +101,11 @@ export const eraseUser = async (
     .where(eq(organizations.ownerId, userId));
   for (const { id } of ownedOrganizations)
     await deleteOrganization(context, id);
-  await anonymizeRecords(database, userId, email);
+  await anonymizeRecords(
+    database,
+    or(isMembershipOf(userId), isDispatchTo(email)),
+  );
   // Cascades to sessions, devices, read markers and alert deliveries.
   await database.delete(users).where(eq(users.id, userId));
-  await removeUserFromPdfs(context, userId);
+  await anonymizePdfs(context, userId);
 };

@@ -7,10 +7,9 @@ import {
   deletionRequests,
   type DeletionDetails,
 } from "../database/schema/deletion";
-import { eraseUser } from "../deletion/eraseUser";
+import { anonymizePdfs, eraseUser } from "../deletion/eraseUser";
 import { renderDeletionEmail } from "../emails/DeletionEmail";
 import { MailRejectedError } from "../emails/mailer";
-import { removeUserFromPdfs } from "../pdf/storedPdfs";
 import { enqueueJob, startJobWorker } from "./jobQueue";
 
 // After this long without a mail server, the address is erased unconfirmed.
@@ -108,7 +107,7 @@ export const startDeletionWorkers = async (
   context: ServerContext,
 ): Promise<void> => {
   await startJobWorker(context, PDF_RECHECK_JOB, ({ userId }) =>
-    removeUserFromPdfs(context, userId),
+    anonymizePdfs(context, userId),
   );
   await startJobWorker(context, CONFIRMATION_JOB, ({ requestId }) =>
     confirmRequest(context, requestId),

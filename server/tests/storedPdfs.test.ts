@@ -7,7 +7,7 @@ import {
 } from "@chalkline/dev/testing/deletion";
 import { downloadPdf } from "@chalkline/dev/testing/forwards";
 import { listMediaFiles } from "@chalkline/dev/testing/mediaFiles";
-import { createNote } from "@chalkline/dev/testing/notes";
+import { createNote, pullRecords } from "@chalkline/dev/testing/notes";
 import { createTeam } from "@chalkline/dev/testing/projects";
 import { readPdf } from "@chalkline/dev/testing/readPdf";
 import {
@@ -123,11 +123,8 @@ describe("the job that checks the PDFs again after a deletion", () => {
     ).toEqual([{ delayMinutes: 20 }]);
   });
 
-  it("replaces the name in a PDF that was being rendered during the deletion", async () => {
+  const runRecheckJob = async () => {
     const params = [team.inspector.id];
-    const pdfUrl = await storePdfAfterDeletion();
-    expect(await readPdfText(pdfUrl)).toContain("Ivan Inspector");
-
     await queryDatabase(
       `update pgboss.job set start_after = now() where ${IS_RECHECK_JOB}`,
       params,
@@ -136,9 +133,29 @@ describe("the job that checks the PDFs again after a deletion", () => {
       `select from pgboss.job where ${IS_RECHECK_JOB} and state = 'completed'`,
       params,
     );
+  };
+
+  it("replaces the name in a PDF that was being rendered during the deletion", async () => {
+    const pdfUrl = await storePdfAfterDeletion();
+    expect(await readPdfText(pdfUrl)).toContain("Ivan Inspector");
+
+    await runRecheckJob();
 
     const text = await readPdfText(pdfUrl);
     expect(text).toContain("Former member");
     expect(text).not.toContain("Ivan");
+  });
+
+  it("gives the membership a new version afterwards, which outdates phones' copies", async () => {
+    const getVersion = async () =>
+      (await pullRecords(team.manager, team.project.id)).memberships.find(
+        ({ userId }) => userId === team.inspector.id,
+      ).version;
+    await storePdfAfterDeletion();
+    const earlierVersion = await getVersion();
+
+    await runRecheckJob();
+
+    expect(await getVersion()).toBeGreaterThan(earlierVersion);
   });
 });

@@ -21,17 +21,18 @@ export const PdfAttachment = ({
   const { t } = useTranslation();
   const session = useSession();
   const { project } = useProject();
-  const deletedMemberCount = useCollection("memberships").filter(
+  const deletedMembers = useCollection("memberships").filter(
     ({ invitedEmail }) => invitedEmail === null,
-  ).length;
+  );
 
   const fileAction = useAction(async (method: "openFile" | "shareFile") => {
     const path = await downloadPdf(session, {
       url: mediaUrl,
       directory: `${getProjectMediaDirectory(project.id)}/${getMediaId(mediaUrl)}`,
       name,
-      // After a member's deletion, the server renders a PDF again under the same URL.
-      revision: deletedMemberCount,
+      // After a member's deletion, the server renders a PDF again under the same URL,
+      // and then gives that membership a new version.
+      revision: Math.max(0, ...deletedMembers.map(({ version }) => version)),
     });
     await session.device.documents[method](path, PDF_MIME_TYPE);
   }, "toast");
