@@ -75,6 +75,12 @@ describe("with three notes", () => {
     await waitFor(() => expect(getListedTitles()).toEqual(["#3 Chipped tile"]));
   });
 
+  it("finds a note by its pasted number and title", async () => {
+    await fillField("Search notes", "#3 Chipped tile");
+
+    await waitFor(() => expect(getListedTitles()).toEqual(["#3 Chipped tile"]));
+  });
+
   it("renders one row when one note changes", async () => {
     const formatNoteLabel = jest.spyOn(noteFormats, "formatNoteLabel");
 

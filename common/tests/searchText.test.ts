@@ -9,6 +9,9 @@ describe("normalizeText", () => {
     ["Fundac\u0327a\u0303o", "fundacao"],
     ["İzolasyon", "izolasyon"],
     ["Ρωγμή", "ρωγμη"],
+    ["Straße", "strasse"],
+    ["fire\u2011stopped", "fire-stopped"],
+    ["owner’s\u200b", "owner's"],
     ["裂缝 🚧 ≥30", "裂缝 🚧 ≥30"],
   ])("folds %s to %s", (text, expected) => {
     expect(normalizeText(text)).toBe(expected);

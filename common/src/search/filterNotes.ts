@@ -26,10 +26,11 @@ const createQueryPredicate = (query: string): Predicate => {
   const terms = normalizeText(query).split(/\s+/);
   return (note) => {
     const text = getSearchText(note);
-    return (
-      note.noteNumber === noteNumber ||
-      terms.every((term) => text.includes(term))
-    );
+    // A pasted label, "#42 Crack in beam", has the number as one of its terms.
+    const hasTerm = (term: string): boolean =>
+      text.includes(term) ||
+      (term.startsWith("#") && Number(term.slice(1)) === note.noteNumber);
+    return note.noteNumber === noteNumber || terms.every(hasTerm);
   };
 };
 
