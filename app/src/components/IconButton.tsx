@@ -1,3 +1,4 @@
+import { formatBadgeCount } from "@chalkline/common/format/numbers";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Badge, IconButton as PaperIconButton } from "react-native-paper";
@@ -34,7 +35,9 @@ export const IconButton = ({
           onPress();
         }}
       />
-      {badgeCount > 0 && <Badge style={styles.badge}>{badgeCount}</Badge>}
+      {badgeCount > 0 && (
+        <Badge style={styles.badge}>{formatBadgeCount(badgeCount)}</Badge>
+      )}
     </View>
   );
 };

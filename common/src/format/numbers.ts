@@ -43,3 +43,8 @@ export const formatPercentage = (
   getNumberFormat("percentage", language).format(
     getPercentage(count, total) / 100,
   );
+
+const MAX_BADGE_COUNT = 99;
+
+export const formatBadgeCount = (count: number): string =>
+  count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);

@@ -1,6 +1,7 @@
 import { Button } from "@app/components/Button";
 import { useControlStyles } from "@app/components/styles/useControlStyles";
 import { useSharedStyles } from "@app/theme/useSharedStyles";
+import { formatBadgeCount } from "@chalkline/common/format/numbers";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,7 +32,7 @@ export const OpenChatButton = ({ noteId }: { noteId: string }): ReactNode => {
           aria-label={t("chat.unread", { count })}
           style={[controls.badge, styles.buttonBadge]}
         >
-          {count}
+          {formatBadgeCount(count)}
         </Badge>
       )}
     </View>
