@@ -1,3 +1,4 @@
+import { idSchema } from "@chalkline/common/schemas/fields";
 import { createBrowserRouter, Navigate } from "react-router-dom";
 import { Loading } from "./components/Loading";
 import { FailurePage } from "./layout/FailurePage";
@@ -18,7 +19,8 @@ export const router = createBrowserRouter(
     { path: "account-deleted", Component: AccountDeletedPage },
     {
       Component: SessionGate,
-      loader: ({ params }) => restoreSession(params.projectId),
+      loader: ({ params }) =>
+        restoreSession(idSchema.safeParse(params.projectId).data),
       shouldRevalidate: () => false,
       ErrorBoundary: FailurePage,
       HydrateFallback: Loading,
