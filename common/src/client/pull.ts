@@ -37,13 +37,9 @@ export const createPuller = (api: JsonApi): PullChanges => {
     );
 
   return async ({ projectId, since, storePage }) => {
-    const requestsByCursor = new Map<string, Promise<PullResponse>>();
-    const requestPage = (cursor: string): Promise<PullResponse> => {
-      const request =
-        requestsByCursor.get(cursor) ?? fetchPage(projectId, cursor);
-      requestsByCursor.set(cursor, request);
-      return request;
-    };
+    let prefetchedPages = new Map<string, Promise<PullResponse>>();
+    const requestPage = (cursor: string): Promise<PullResponse> =>
+      prefetchedPages.get(cursor) ?? fetchPage(projectId, cursor);
 
     const startTime = Date.now();
     let page = await fetchPage(projectId, since);
@@ -51,12 +47,15 @@ export const createPuller = (api: JsonApi): PullChanges => {
 
     while (page.hasMore) {
       const { records, cursor, nextCursors = [] } = page;
+      const prefetchCursors = canPrefetch ? nextCursors : [];
       const nextPage = requestPage(cursor);
       // A prefetched page, or its failure, counts only if a later page ends at its cursor.
-      for (const nextCursor of canPrefetch ? nextCursors : [])
-        requestPage(nextCursor).catch(() => undefined);
+      prefetchedPages = new Map(
+        prefetchCursors.map((next) => [next, requestPage(next)]),
+      );
+      for (const request of prefetchedPages.values())
+        request.catch(() => undefined);
       [page] = await Promise.all([nextPage, storePage(records, cursor)]);
-      requestsByCursor.delete(cursor);
     }
     if (page.cursor !== since) await storePage(page.records, page.cursor);
     pageSize.reset();

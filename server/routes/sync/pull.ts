@@ -14,6 +14,7 @@ interface CollectionRow extends Record<string, unknown> {
   collection: Collection;
   /** The records, joined with commas. */
   json: string;
+  recordCount: number;
   lastVersion: string;
 }
 
@@ -47,7 +48,7 @@ const readCollections = async (
       select *, sum(octet_length(json)) over earlier - octet_length(json) as byte_offset
       from texts window earlier as (order by version rows unbounded preceding)
     )
-    select collection, string_agg(json, ',') as json, max(version) as "lastVersion"
+    select collection, string_agg(json, ',') as json, count(*)::int as "recordCount", max(version) as "lastVersion"
     from measured where byte_offset < ${MAX_PAGE_BYTES}
     group by collection`);
   return rows;
@@ -99,9 +100,11 @@ export const readChangePage = async (
       ? await listLaterPageEnds(database, project, lastVersion, limit)
       : [];
   const hasMore = laterPageEnds.length > 0;
-  const nextCursors = laterPageEnds
-    .slice(0, -1)
-    .map((version) => formatCursor(organization.epoch, version));
+  // After a page that MAX_PAGE_BYTES has cut, the next one is likely to end early too.
+  const isFull = rows.reduce((sum, row) => sum + row.recordCount, 0) === limit;
+  const nextCursors = (isFull ? laterPageEnds.slice(0, -1) : []).map(
+    (version) => formatCursor(organization.epoch, version),
+  );
 
   const collections = rows.map(
     ({ collection, json }) => `"${collection}":[${json}]`,
