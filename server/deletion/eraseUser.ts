@@ -79,13 +79,13 @@ const anonymizeRecords = async (
   }
 };
 
-/** Phones discard their copies of PDFs when a deleted user's membership gets a new version. */
 export const anonymizePdfs = async (
   context: ServerContext,
   userId: string,
 ): Promise<void> => {
-  if ((await removeUserFromPdfs(context, userId)) > 0)
-    await anonymizeRecords(context.database, isMembershipOf(userId));
+  await removeUserFromPdfs(context, userId);
+  // Writing the memberships again raises their versions, on which phones discard their copies of PDFs.
+  await anonymizeRecords(context.database, isMembershipOf(userId));
 };
 
 /** Every step may be repeated. Jobs, logs and history hold ids only, and need no step. */

@@ -116,16 +116,11 @@ const anonymizeNextPdf = (
     return true;
   });
 
-/**
- * Renders each stored PDF that names the user again, with "Former member", under its URL.
- *
- * @returns The number of those PDFs.
- */
+/** Renders each stored PDF that names the user again, with "Former member", under its URL. */
 export const removeUserFromPdfs = async (
   services: PdfServices,
   userId: string,
-): Promise<number> => {
-  let pdfCount = 0;
-  while (await anonymizeNextPdf(services, userId)) pdfCount += 1;
-  return pdfCount;
+): Promise<void> => {
+  let hasMore = true;
+  while (hasMore) hasMore = await anonymizeNextPdf(services, userId);
 };
