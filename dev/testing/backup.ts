@@ -1,5 +1,5 @@
 import { execFile } from "node:child_process";
-import { cp, rm } from "node:fs/promises";
+import { cp, mkdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import type { TestServer } from "./server";
@@ -23,6 +23,8 @@ export const createBackup = async (
     `--file=${dumpPath}`,
     databaseUrl,
   ]);
+  // A dev server creates it with its first file.
+  await mkdir(mediaDirectory, { recursive: true });
   await cp(mediaDirectory, mediaCopyDirectory, { recursive: true });
 
   return async () => {

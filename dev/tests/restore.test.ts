@@ -98,10 +98,9 @@ const runScenario = async () => {
   const laterId = await saveNewNote(phone);
   await waitUntil(async () => {
     await phone.client.syncNow();
-    return [lostId, pendingId, uploadingId].every(
-      (id) => getPhoneSyncState(phone, id) === "failed",
-    );
+    return getPhoneSyncState(phone, uploadingId) === "failed";
   });
+  const notesBeforePull = (await pullRecords(manager, project.id)).notes;
 
   // The first recovery fails halfway, and the app is ended.
   device.link.setFaults([]);
@@ -151,6 +150,7 @@ const runScenario = async () => {
     records,
     index,
     downloadPhotos,
+    notesBeforePull,
   };
 };
 
@@ -192,7 +192,7 @@ describe("after a restore from backup", () => {
     expect(result.index.get("notes", result.voidedId)?.isVoided).toBe(true);
   });
 
-  it("an edit that was rejected before the pull is applied", () => {
+  it("an edit that was queued before the pull is applied", () => {
     expect(result.index.get("notes", result.lostId)?.title).toBe(
       "Pending edit",
     );
@@ -210,7 +210,11 @@ describe("after a restore from backup", () => {
     });
   });
 
-  it("a note that was pushed before the pull exists once", () => {
+  it("the server accepts no operation before the phone's pull", () => {
+    expect(result.notesBeforePull).toMatchObject([{ id: result.backedUpId }]);
+  });
+
+  it("a note that was queued before the pull exists once", () => {
     expect(
       result.index.getByNote("statusChanges", result.laterId),
     ).toHaveLength(1);

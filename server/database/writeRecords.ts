@@ -29,6 +29,8 @@ const MAX_EVENT_SCOPES = 100;
 
 export interface RecordWriter {
   transaction: Database;
+  /** As it was when the lock was taken. */
+  organization: { epoch: string; lastVersion: number };
   /** Inserts or replaces records, each at most once; returns them with their versions. */
   storeRecords: (records: Records) => Promise<Records>;
   storeRecord: <Name extends Collection>(
@@ -95,9 +97,9 @@ export const writeRecords = <Result>(
   runTransaction(database, async (transaction) => {
     const {
       rows: [counter],
-    } = await runPreparedQuery<{ last_version: string }>(
+    } = await runPreparedQuery<{ epoch: string; last_version: string }>(
       transaction,
-      "select last_version from organizations where id = $1 for no key update",
+      "select epoch, last_version from organizations where id = $1 for no key update",
       [organizationId],
     );
     if (!counter)
@@ -124,6 +126,7 @@ export const writeRecords = <Result>(
 
     return work({
       transaction,
+      organization: { epoch: counter.epoch, lastVersion },
       storeRecords,
       storeRecord: async (collection, record) => {
         await storeRecords({ [collection]: [record] });

@@ -45,6 +45,7 @@ export interface ReplicaClient {
   storeRecords: (projectId: string, records: Records) => Promise<void>;
   /** Reads the confirmed records of any project, active or not. */
   readRecords: Replica["getRecords"];
+  readCursor: Replica["getCursor"];
   /** Reports each write to any project. Returns the function that unsubscribes. */
   onRecordsStored: (listener: (records: Records) => void) => () => void;
   setPendingOperations: (operations: Operation[]) => void;
@@ -204,6 +205,7 @@ export const createReplicaClient = ({
     storeRecords,
     setPendingOperations: view.setPendingOperations,
     readRecords: replica.getRecords,
+    readCursor: replica.getCursor,
     onRecordsStored: (listener) => addListener(recordListeners, listener),
     reportError,
     load: async () => {

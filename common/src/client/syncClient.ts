@@ -12,6 +12,7 @@ import {
 } from "./outbox/outboxActions";
 import { createOperationPusher } from "./outbox/pushOperations";
 import { requeueAfterRestore } from "./outbox/requeueAfterRestore";
+import { retryWaitingEntries } from "./outbox/retryWaitingEntries";
 import { sendRequests } from "./outbox/sendRequests";
 import { createPhotoUploader, type PhotoStorage } from "./outbox/uploadPhotos";
 import {
@@ -93,6 +94,9 @@ export const createSyncClient = (options: SyncClientOptions): SyncClient => {
     if (entries === previous.entries) return;
     replicaClient.setPendingOperations(getVisibleOperations(entries));
     triggerSenders();
+  });
+  replicaClient.onRecordsStored((records) => {
+    retryWaitingEntries(outbox, records).catch(options.onError);
   });
   replicaClient.socket.onStateChange((isOpen) => {
     if (isOpen) triggerSenders();

@@ -4,6 +4,7 @@ import { MAX_PHOTOS_PER_NOTE } from "../schemas/limits";
 import type { Operation, PayloadOf } from "../schemas/operations";
 import type { Note } from "../schemas/records/notes";
 import { findMembership } from "./members";
+import { getStatusHistory } from "./noteState";
 import {
   canEditNote,
   canEditPhoto,
@@ -31,11 +32,22 @@ const requirePermission = (
       };
 
 const validateStatusChange = (
-  { from, to }: PayloadOf<"note.changeStatus">,
-  { actor, note }: Subject,
+  { from, to, previousChangeId }: PayloadOf<"note.changeStatus">,
+  { actor, note, records }: Subject,
 ): ErrorBody | null => {
   if (note.isVoided)
     return { code: "note_voided", message: `note ${note.id} is voided` };
+  if (
+    previousChangeId &&
+    previousChangeId !== getStatusHistory(records, note.id).at(-1)?.id
+  ) {
+    return {
+      code: records.get("statusChanges", previousChangeId)
+        ? "status_changed"
+        : "previous_change_missing",
+      message: `previousChangeId ${previousChangeId} is not the note's latest status change`,
+    };
+  }
   if (note.status !== from) {
     return {
       code: "status_changed",

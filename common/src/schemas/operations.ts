@@ -69,6 +69,8 @@ export const operationSchema = z.discriminatedUnion("type", [
       to: z.enum(STATUSES),
       at: timestampSchema,
       comment: createNullableTextSchema(MAX_MESSAGE_LENGTH).optional(),
+      /** The StatusChange that must be the note's latest. */
+      previousChangeId: idSchema.nullish(),
     }),
   }),
   envelopeSchema.extend({

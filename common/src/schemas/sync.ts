@@ -7,8 +7,11 @@ import { recordsSchema } from "./records/collections";
 /** Operations are parsed one by one, so that an invalid one is rejected alone. */
 export const pushRequestSchema = z.object({
   sentAt: timestampSchema,
+  /** The client's cursor of the operations' project. */
+  cursor: z.string().nullish(),
   operations: z.array(z.unknown()),
 });
+export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 const operationResultSchema = z.discriminatedUnion("status", [
   z.object({ id: z.string(), status: z.enum(["applied", "superseded"]) }),

@@ -15,6 +15,7 @@ import { writeRecords } from "../../database/writeRecords";
 import { enqueueNoteChangePushes } from "../../push/noteChangePushes";
 import type { ProjectAccess } from "../access";
 import { loadEarlierResults, storeResults } from "./appliedOperations";
+import { parseCursor } from "./cursor";
 import { evaluateBatch } from "./evaluateBatch";
 import { loadBatchRecords } from "./loadBatchRecords";
 
@@ -51,16 +52,18 @@ const assignNoteNumbers = async (
   );
 };
 
-/** Evaluates and stores one project's operations in one transaction. */
+/** Evaluates and stores one project's operations in one transaction. Throws 409 when `cursor` predates a restore. */
 export const commitBatch = (
   context: ServerContext,
   { project, actor: { userId } }: ProjectAccess,
   operations: Operation[],
+  cursor: string | undefined,
 ): Promise<BatchOutcome> =>
   writeRecords(
     context.database,
     project.organizationId,
-    async ({ transaction, storeRecords }) => {
+    async ({ transaction, organization, storeRecords }) => {
+      parseCursor(cursor, organization);
       const {
         results,
         newResults,

@@ -19,7 +19,8 @@ export const createSyncHandlers = (
   const { database } = context;
   return {
     pushChanges: async (request, response) => {
-      const { sentAt, operations } = pushRequestSchema.parse(request.body);
+      const body = pushRequestSchema.parse(request.body);
+      const { operations } = body;
       if (operations.length > MAX_SYNC_OPERATIONS) {
         throw new HttpError(
           413,
@@ -27,9 +28,7 @@ export const createSyncHandlers = (
           `operationCount ${operations.length} exceeds MAX_SYNC_OPERATIONS (${MAX_SYNC_OPERATIONS})`,
         );
       }
-      response.json(
-        await pushOperations(context, getUserId(request), sentAt, operations),
-      );
+      response.json(await pushOperations(context, getUserId(request), body));
     },
 
     pullChanges: async (request, response) => {

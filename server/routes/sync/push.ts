@@ -9,6 +9,7 @@ import {
 } from "@chalkline/common/schemas/records/collections";
 import type {
   OperationResult,
+  PushRequest,
   PushResponse,
 } from "@chalkline/common/schemas/sync";
 import { z } from "zod";
@@ -31,9 +32,10 @@ const pushProjectBatch = async (
   userId: string,
   projectId: string,
   operations: Operation[],
+  cursor: string | undefined,
 ): Promise<BatchOutcome> => {
   const access = await findProjectAccess(context.database, userId, projectId);
-  if (access) return commitBatch(context, access, operations);
+  if (access) return commitBatch(context, access, operations, cursor);
   const error = {
     code: "not_a_member",
     message: `user is not an active member of project ${projectId}`,
@@ -59,8 +61,7 @@ const pushProjectBatch = async (
 export const pushOperations = async (
   context: ServerContext,
   userId: string,
-  sentAt: string,
-  rawOperations: unknown[],
+  { sentAt, cursor, operations: rawOperations }: PushRequest,
 ): Promise<PushResponse> => {
   const now = context.getNow();
   const results: OperationResult[] = [];
@@ -96,6 +97,7 @@ export const pushOperations = async (
       userId,
       projectId,
       operations,
+      cursor ?? undefined,
     );
     entries.push(...outcome.entries);
     for (const [batchIndex, requestIndex] of requestIndexes.entries()) {

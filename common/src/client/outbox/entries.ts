@@ -68,6 +68,10 @@ export type NewEntry<Entry = OutboxEntry> = Entry extends unknown
 export const isSaveEntry = (entry: OutboxEntry): entry is SaveEntry =>
   entry.kind === "save";
 
+/** Only `requeueAfterRestore` queues entries ahead of the first. */
+export const isRequeuedEntry = ({ sequence }: OutboxEntry): boolean =>
+  sequence < 0;
+
 export const getUnconfirmedOperations = (entry: SaveEntry): Operation[] =>
   entry.operations.filter(
     ({ id }) => !entry.confirmedOperationIds.includes(id),

@@ -1,120 +1,143 @@
 import { v4 as createUuid } from "uuid";
+import { diffFields } from "../../drafts/buildDraftOperations";
 import { getStatusHistory } from "../../rules/noteState";
 import { groupBy } from "../../schedule/groupBy";
-import type { Operation } from "../../schemas/operations";
-import type {
-  EditTracking,
-  Note,
-  NoteFields,
+import type { Operation, PayloadOf } from "../../schemas/operations";
+import {
+  getNoteFields,
+  type EditTracking,
+  type Note,
 } from "../../schemas/records/notes";
-import { rebuildPhotoSave, type RestoreDiff } from "./lostRecords";
+import {
+  getCreationFields,
+  getPhotoIdentity,
+  type RestoreDiff,
+} from "./lostRecords";
+import { listLostReferences } from "./lostReferences";
 
 interface Change {
   at: string;
   operation: Operation;
 }
 
-/** Returns the user's edits of `record` that are later than those of `restoredRecord`. */
-const listLostEdits = (
-  record: EditTracking,
-  restoredRecord: EditTracking,
-  userId: string,
-): { field: string; at: string }[] =>
-  Object.entries(record.fieldEdits ?? {})
-    .filter(([, { byUserId }]) => byUserId === userId)
-    .map(([field, { at }]) => ({ field, at }))
-    .filter(
-      ({ field, at }) => at > (restoredRecord.fieldEdits?.[field]?.at ?? ""),
-    );
+interface LostEdit<Fields> {
+  at: string;
+  changes: Partial<Fields>;
+  /** The restored server's values; absent when it lacks the record. */
+  previous: Partial<Fields> | undefined;
+}
 
-const buildUpdate = (
-  note: Note,
-  restoredFields: NoteFields,
-  fields: string[],
-  at: string,
-): Change => {
-  const pickFields = (source: NoteFields): Partial<NoteFields> =>
-    Object.fromEntries(
-      fields.map((field) => [field, source[field as keyof NoteFields]]),
-    );
-  return {
-    at,
-    operation: {
-      id: createUuid(),
-      projectId: note.projectId,
-      type: "note.update",
-      payload: {
-        id: note.id,
-        changes: pickFields(note),
-        previous: pickFields(restoredFields),
-        updatedAt: at,
-      },
-    },
-  };
+/** Returns the user's edits of `record` that are later than those of `restoredRecord`. */
+const listLostEdits = <Fields extends EditTracking>(
+  record: Fields,
+  restoredRecord: Fields | undefined,
+  userId: string,
+  skippedFields: string[] = [],
+): LostEdit<Fields>[] => {
+  const edits = Object.entries(record.fieldEdits ?? {}).filter(
+    ([field, { at, byUserId }]) =>
+      byUserId === userId &&
+      at > (restoredRecord?.fieldEdits?.[field]?.at ?? "") &&
+      !skippedFields.includes(field),
+  );
+  return [...groupBy(edits, ([, { at }]) => at)].map(([at, fieldEdits]) => {
+    const pickFields = (source: Fields): Partial<Fields> =>
+      Object.fromEntries(
+        fieldEdits.map(([field]) => [field, source[field as keyof Fields]]),
+      ) as Partial<Fields>;
+    return {
+      at,
+      changes: pickFields(record),
+      previous: restoredRecord && pickFields(restoredRecord),
+    };
+  });
 };
 
+const buildUpdate = (
+  { id, projectId }: Note,
+  at: string,
+  fields: Pick<PayloadOf<"note.update">, "changes" | "previous">,
+): Change => ({
+  at,
+  operation: {
+    id: createUuid(),
+    projectId,
+    type: "note.update",
+    payload: { ...fields, id, updatedAt: at },
+  },
+});
+
 const listNoteEdits = (
-  { restored, userId }: RestoreDiff,
+  { previous, restored, userId }: RestoreDiff,
   note: Note,
 ): Change[] => {
   const restoredNote = restored.get("notes", note.id);
-  // The author creates a lost note again with every field but `isVoided`.
-  if (!restoredNote)
-    return note.isVoided && note.authorId === userId
-      ? [
-          buildUpdate(
-            note,
-            { ...note, isVoided: false },
-            ["isVoided"],
-            note.updatedAt,
-          ),
-        ]
+  if (!restoredNote && note.authorId === userId) {
+    const fields = diffFields(
+      getCreationFields(previous, note),
+      getNoteFields(note),
+    );
+    return Object.keys(fields.changes).length > 0
+      ? [buildUpdate(note, note.updatedAt, fields)]
       : [];
-  const editsByTime = groupBy(
-    listLostEdits(note, restoredNote, userId),
-    ({ at }) => at,
-  );
-  return [...editsByTime].map(([at, edits]) =>
-    buildUpdate(
-      note,
-      restoredNote,
-      edits.map(({ field }) => field),
-      at,
-    ),
-  );
+  }
+  return listLostEdits(
+    note,
+    restoredNote,
+    userId,
+    listLostReferences(note, restored),
+  ).map(({ at, ...fields }) => buildUpdate(note, at, fields));
 };
 
 const listPhotoEdits = (
   { previous, restored, userId }: RestoreDiff,
-  note: Note,
+  { id: noteId, projectId }: Note,
 ): Change[] =>
-  previous.getByNote("notePhotos", note.id).flatMap((photo) => {
+  previous.getByNote("notePhotos", noteId).flatMap((photo) => {
     const restoredPhoto = restored.get("notePhotos", photo.id);
     if (restoredPhoto?.deletedAt !== null) return [];
-    const [edit] = listLostEdits(photo, restoredPhoto, userId);
-    return edit
-      ? { at: edit.at, operation: rebuildPhotoSave(photo, restoredPhoto) }
-      : [];
+    return listLostEdits(photo, restoredPhoto, userId).map((edit): Change => {
+      const payload = {
+        ...getPhotoIdentity(photo),
+        ...edit.changes,
+        previous: edit.previous,
+        updatedAt: edit.at,
+      };
+      return {
+        at: edit.at,
+        operation: { id: createUuid(), projectId, type: "photo.save", payload },
+      };
+    });
   });
 
-/** A StatusChange has the id of its operation, so sending it twice applies it once. */
+/**
+ * A StatusChange has the id of its operation, so sending it twice applies it
+ * once. `previousChangeId` keeps the changes of several phones in their order.
+ */
 const listStatusChanges = (
   { previous, restored, userId }: RestoreDiff,
   note: Note,
 ): Change[] =>
-  getStatusHistory(previous, note.id).flatMap((change): Change[] => {
-    const { id, projectId, noteId, byUserId, from, to, at, comment } = change;
-    if (
-      byUserId !== userId ||
-      from === "draft" ||
-      restored.get("statusChanges", id)
-    )
-      return [];
-    const payload = { noteId, from, to, at, comment };
-    return [
-      { at, operation: { id, projectId, type: "note.changeStatus", payload } },
-    ];
-  });
+  getStatusHistory(previous, note.id).flatMap(
+    (change, index, history): Change[] => {
+      const { id, projectId, noteId, byUserId, from, to, at, comment } = change;
+      if (
+        byUserId !== userId ||
+        from === "draft" ||
+        restored.get("statusChanges", id)
+      )
+        return [];
+      // The first change is the note's creation, which gets a new id if it is sent again.
+      const previousChangeId = index > 1 ? history[index - 1]?.id : undefined;
+      const payload = { noteId, from, to, at, comment, previousChangeId };
+      return [
+        {
+          at,
+          operation: { id, projectId, type: "note.changeStatus", payload },
+        },
+      ];
+    },
+  );
 
 /** Returns the user's edits and status changes of `note` that the restored server lacks, oldest first. */
 export const rebuildChanges = (diff: RestoreDiff, note: Note): Operation[] =>

@@ -1,7 +1,13 @@
 import { v4 as createUuid } from "uuid";
 import type { RecordReader } from "../../records/recordIndex";
 import { findMembership } from "../../rules/members";
-import type { Operation } from "../../schemas/operations";
+import { getStatusHistory } from "../../rules/noteState";
+import { canEditNote } from "../../rules/permissions";
+import type {
+  Operation,
+  OperationInput,
+  PayloadOf,
+} from "../../schemas/operations";
 import {
   getNoteFields,
   type Note,
@@ -30,98 +36,85 @@ export const listLostPhotos = (
     );
   });
 
-/** @param restoredPhoto - The server's version, if it has one. */
-export const rebuildPhotoSave = (
-  photo: NotePhoto,
-  restoredPhoto?: NotePhoto,
-): Operation => {
-  const { id, noteId, kind, width, height, capturedAt, caption, annotations } =
-    photo;
+/** Returns the fields that every `photo.save` of `photo` repeats. */
+export const getPhotoIdentity = ({
+  id,
+  noteId,
+  kind,
+  width,
+  height,
+  capturedAt,
+}: NotePhoto): PayloadOf<"photo.save"> => ({
+  id,
+  noteId,
+  kind,
+  width,
+  height,
+  capturedAt,
+});
+
+const rebuildPhotoSave = (photo: NotePhoto): OperationInput => {
+  const { caption, annotations } = photo;
   const editTimes = Object.values(photo.fieldEdits ?? {}).map(({ at }) => at);
   return {
-    id: createUuid(),
-    projectId: photo.projectId,
     type: "photo.save",
     payload: {
-      id,
-      noteId,
-      kind,
-      width,
-      height,
-      capturedAt,
+      ...getPhotoIdentity(photo),
       caption,
       annotations,
-      previous: restoredPhoto,
       updatedAt: editTimes.sort().at(-1),
     },
   };
 };
 
-/** Returns the operations for `photos` and, on its author's phone, for `note` and its links if they are lost. */
-export const rebuildRecords = (
+/** Returns the latest fields of `note`, except those that would prevent its status changes. */
+export const getCreationFields = (
+  previous: RecordReader,
+  note: Note,
+): NoteFields => {
+  const start = getStatusHistory(previous, note.id).find(
+    ({ to }) => to === "in_progress",
+  );
+  return {
+    ...getNoteFields(note),
+    assigneeId: start?.byUserId ?? note.assigneeId,
+    isVoided: false,
+  };
+};
+
+/** A link does not record who made it, so everyone who may edit the note sends it. */
+const rebuildLinks = (
   { previous, restored, userId }: RestoreDiff,
+  note: Note,
+): OperationInput[] => {
+  const actor = findMembership(restored.getAll("memberships"), userId);
+  if (!actor || !canEditNote(actor, note)) return [];
+  return previous
+    .getByNote("noteLinks", note.id)
+    .filter(
+      ({ id, libraryItemId }) =>
+        !restored.get("noteLinks", id) &&
+        restored.get("libraryItems", libraryItemId),
+    )
+    .map((link) => ({ type: "link.save", payload: link }));
+};
+
+/** Returns the operations for `photos` and lost links and, on its author's phone, for a lost `note`. */
+export const rebuildRecords = (
+  diff: RestoreDiff,
   note: Note,
   photos: NotePhoto[],
 ): Operation[] => {
-  const { projectId, createdAt } = note;
-  const operations = photos.map((photo) => rebuildPhotoSave(photo));
-  if (note.authorId !== userId) return operations;
+  const { id, projectId, createdAt } = note;
+  const isOnServer = diff.restored.get("notes", id) !== undefined;
+  const isRecreated = !isOnServer && note.authorId === diff.userId;
 
-  if (!restored.get("notes", note.id)) {
-    const payload = { ...getNoteFields(note), id: note.id, createdAt };
-    operations.unshift({
-      id: createUuid(),
-      projectId,
+  const inputs = photos.map(rebuildPhotoSave);
+  if (isRecreated)
+    inputs.unshift({
       type: "note.create",
-      payload,
+      payload: { ...getCreationFields(diff.previous, note), id, createdAt },
     });
-  }
-  for (const link of previous.getByNote("noteLinks", note.id)) {
-    if (
-      !restored.get("noteLinks", link.id) &&
-      restored.get("libraryItems", link.libraryItemId)
-    )
-      operations.push({
-        id: createUuid(),
-        projectId,
-        type: "link.save",
-        payload: link,
-      });
-  }
-  return operations;
-};
-
-/** Removes a stage or assignee that was added after the backup, since the server would reject it. */
-export const dropLostReferences = (
-  operation: Operation,
-  restored: RecordReader,
-): Operation => {
-  const dropFromFields = <Fields extends Partial<NoteFields>>(
-    fields: Fields,
-  ): Fields => {
-    const { stageId, assigneeId } = fields;
-    const result = { ...fields };
-    if (stageId && !restored.get("stages", stageId)) result.stageId = null;
-    if (
-      assigneeId &&
-      !findMembership(restored.getAll("memberships"), assigneeId)
-    )
-      result.assigneeId = null;
-    return result;
-  };
-
-  switch (operation.type) {
-    case "note.create":
-      return { ...operation, payload: dropFromFields(operation.payload) };
-    case "note.update":
-      return {
-        ...operation,
-        payload: {
-          ...operation.payload,
-          changes: dropFromFields(operation.payload.changes),
-        },
-      };
-    default:
-      return operation;
-  }
+  if (isOnServer || isRecreated) inputs.push(...rebuildLinks(diff, note));
+  return inputs.map((input) => ({ ...input, id: createUuid(), projectId }));
 };

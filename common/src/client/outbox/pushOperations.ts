@@ -76,10 +76,11 @@ export const createOperationPusher = ({
     firstEntry,
     operations,
   }: Batch): Promise<void> => {
+    const cursor = await replicaClient.readCursor(firstEntry.projectId);
     const { results, records } = await api.request({
       method: "POST",
       path: "/sync",
-      body: { sentAt: getNow().toISOString(), operations },
+      body: { sentAt: getNow().toISOString(), cursor, operations },
       schema: pushResponseSchema.refine((response) =>
         operations.every(({ id }, index) => response.results[index]?.id === id),
       ),
@@ -100,6 +101,11 @@ export const createOperationPusher = ({
     { firstEntry, operations }: Batch,
     error: unknown,
   ): Promise<void> => {
+    if (error instanceof RefusalError && error.code === "cursor_invalid") {
+      // The pull queues what the restored server has lost, ahead of this batch.
+      void replicaClient.refresh();
+      throw new TransientError("server_error", error.message, error.status);
+    }
     const isRefused =
       error instanceof RefusalError &&
       (error.status === 400 || error.status === 413);

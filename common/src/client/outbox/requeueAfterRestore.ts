@@ -1,6 +1,7 @@
 import type { Note } from "../../schemas/records/notes";
 import {
   clearFailure,
+  getUnconfirmedOperations,
   isSaveEntry,
   type NewEntry,
   type OutboxEntry,
@@ -8,11 +9,11 @@ import {
 } from "./entries";
 import { rebuildChanges } from "./lostChanges";
 import {
-  dropLostReferences,
   listLostPhotos,
   rebuildRecords,
   type RestoreDiff,
 } from "./lostRecords";
+import { dropLostReferences } from "./lostReferences";
 import type { Outbox } from "./outbox";
 import type { PhotoStorage } from "./uploadPhotos";
 
@@ -26,10 +27,11 @@ interface RequeueContext extends RestoreDiff {
   now: Date;
 }
 
-/** Changes are a separate entry, since one may be rejected until another user's phone has synced. */
+/** Each change is an entry of its own, since one may be rejected until another user's phone has synced. */
 const buildEntries = async (
   context: RequeueContext,
   note: Note,
+  queuedOperationIds: Set<string>,
 ): Promise<NewEntry<SaveEntry>[]> => {
   const { photoStorage, projectId } = context;
   const lostPhotos = listLostPhotos(context, note.id);
@@ -40,7 +42,9 @@ const buildEntries = async (
       operations: rebuildRecords(context, note, photos),
       photoFiles: files.filter((file) => file !== null),
     },
-    { operations: rebuildChanges(context, note), photoFiles: [] },
+    ...rebuildChanges(context, note)
+      .filter(({ id }) => !queuedOperationIds.has(id))
+      .map((operation) => ({ operations: [operation], photoFiles: [] })),
   ]
     .filter(({ operations }) => operations.length > 0)
     .map((content) => ({
@@ -62,9 +66,16 @@ export const requeueAfterRestore = async (
   context: RequeueContext,
 ): Promise<void> => {
   const { previous, restored, outbox, projectId, now } = context;
+  const queuedOperationIds = new Set(
+    outbox
+      .getEntries()
+      .filter(isSaveEntry)
+      .flatMap(getUnconfirmedOperations)
+      .map(({ id }) => id),
+  );
   const newEntries: NewEntry<SaveEntry>[] = [];
   for (const note of previous.getAll("notes"))
-    newEntries.push(...(await buildEntries(context, note)));
+    newEntries.push(...(await buildEntries(context, note, queuedOperationIds)));
   const projectName = restored.get("projects", projectId)?.name ?? "";
   await outbox.prependEntries(
     newEntries.map((entry) => ({

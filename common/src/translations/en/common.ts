@@ -114,6 +114,8 @@ export const commonErrors = {
   invalid_reference: "This refers to something that isn't in the project.",
   note_voided: "The note has been voided.",
   status_changed: "Someone changed the note's status in the meantime.",
+  previous_change_missing:
+    "This follows someone else's status change. It will be sent once their phone has synced.",
   transition_forbidden: "You can no longer make this status change.",
   too_many_photos: "A note can hold up to 10 photos",
   photo_missing: "A photo's file is no longer on this phone.",

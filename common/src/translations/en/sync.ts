@@ -33,6 +33,9 @@ export const sync = {
   photosWaiting_one: "{{count}} photo to upload",
   photosWaiting_other: "{{count}} photos to upload",
   blocked: "Waiting for an earlier change that couldn't be sent.",
+  requeued: "The server was restored from a backup that lacks this change.",
+  awaitsNote:
+    "The note isn't back on the server yet. This will be sent once its author's phone has synced.",
   shareText: "Share text",
   sharePhoto: "Share photo {{number}}",
   discardTitle: "Discard what wasn't sent?",

@@ -118,6 +118,8 @@ export const commonErrors: typeof english.commonErrors = {
   invalid_reference: "Hace referencia a algo que no está en el proyecto.",
   note_voided: "La nota ha sido anulada.",
   status_changed: "Alguien ha cambiado el estado de la nota mientras tanto.",
+  previous_change_missing:
+    "Va después de un cambio de estado de otra persona. Se enviará cuando su teléfono se sincronice.",
   transition_forbidden: "Ya no puedes hacer este cambio de estado.",
   too_many_photos: "Una nota admite hasta 10 fotos",
   photo_missing: "El archivo de una foto ya no está en este teléfono.",

@@ -36,6 +36,10 @@ export const sync: typeof english.sync = {
   photosWaiting_one: "{{count}} foto por subir",
   photosWaiting_other: "{{count}} fotos por subir",
   blocked: "A la espera de un cambio anterior que no se ha podido enviar.",
+  requeued:
+    "El servidor se ha restaurado desde una copia que no incluye este cambio.",
+  awaitsNote:
+    "La nota aún no ha vuelto al servidor. Esto se enviará cuando se sincronice el teléfono de su autor.",
   shareText: "Compartir el texto",
   sharePhoto: "Compartir la foto {{number}}",
   discardTitle: "¿Descartar lo que no se ha enviado?",

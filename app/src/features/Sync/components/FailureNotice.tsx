@@ -12,9 +12,9 @@ import {
   type SaveEntry,
 } from "@chalkline/common/client/outbox/entries";
 import { getNoteSaves } from "@chalkline/common/client/outbox/syncState";
-import { describeError } from "@chalkline/common/translations/describeError";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { describeFailure } from "../services/describeOutbox";
 
 const hasUnsentNote = (entry: SaveEntry): boolean =>
   getUnconfirmedOperations(entry).some(({ type }) => type === "note.create");
@@ -25,7 +25,7 @@ export const FailureNotice = ({ entry }: { entry: OutboxEntry }): ReactNode => {
   const { client } = useSession();
   const drafts = useDraftStore();
   const requestConfirmation = useConfirmation();
-  const { sequence, failure } = entry;
+  const { sequence } = entry;
   const retry = useAction(() => client.retryEntry(sequence), "toast");
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -42,7 +42,7 @@ export const FailureNotice = ({ entry }: { entry: OutboxEntry }): ReactNode => {
   }, "toast");
 
   return (
-    <Notice tone="error" message={failure && describeError(failure, t)}>
+    <Notice tone="error" message={describeFailure(entry, t)}>
       <Button
         mode="text"
         isDestructive

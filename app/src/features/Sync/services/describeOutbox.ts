@@ -1,8 +1,10 @@
 import {
+  isRequeuedEntry,
   isSaveEntry,
   type OutboxEntry,
 } from "@chalkline/common/client/outbox/entries";
 import type { Operation } from "@chalkline/common/schemas/operations";
+import { describeError } from "@chalkline/common/translations/describeError";
 import type { TFunction } from "i18next";
 
 /** Returns, for example, "3 notes and 7 photos"; "" for an empty outbox. */
@@ -39,6 +41,21 @@ export const describeEntryKind = (entry: OutboxEntry, t: TFunction): string => {
       ? "sync.kinds.statusChange"
       : "sync.kinds.edit",
   );
+};
+
+/** Returns `null` for an entry that has not failed. */
+export const describeFailure = (
+  entry: OutboxEntry,
+  t: TFunction,
+): string | null => {
+  const { failure } = entry;
+  if (!failure) return null;
+  if (!isRequeuedEntry(entry)) return describeError(failure, t);
+  const reason =
+    failure.code === "not_found"
+      ? t("sync.awaitsNote")
+      : describeError(failure, t);
+  return `${t("sync.requeued")} ${reason}`;
 };
 
 const listOperationTexts = (
