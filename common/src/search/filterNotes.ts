@@ -23,14 +23,18 @@ type Predicate = (note: Note) => boolean;
 
 const createQueryPredicate = (query: string): Predicate => {
   const noteNumber = Number(/^#?\s*(\d+)$/.exec(query)?.[1]);
-  const terms = normalizeText(query).split(/\s+/);
+  // A pasted label, "#42 Crack in beam", has the number as one of its terms.
+  const terms = normalizeText(query)
+    .split(/\s+/)
+    .map((word) => ({ word, number: Number(/^#(\d+)$/.exec(word)?.[1]) }));
   return (note) => {
     const text = getSearchText(note);
-    // A pasted label, "#42 Crack in beam", has the number as one of its terms.
-    const hasTerm = (term: string): boolean =>
-      text.includes(term) ||
-      (term.startsWith("#") && Number(term.slice(1)) === note.noteNumber);
-    return note.noteNumber === noteNumber || terms.every(hasTerm);
+    return (
+      note.noteNumber === noteNumber ||
+      terms.every(
+        ({ word, number }) => number === note.noteNumber || text.includes(word),
+      )
+    );
   };
 };
 
